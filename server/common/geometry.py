@@ -1,0 +1,25 @@
+"""Conversions between GeoDjango, which stores geometry, and Shapely, which computes with it."""
+
+import shapely
+from django.contrib.gis.geos import GEOSGeometry
+from pyproj import Transformer
+from shapely.geometry.base import BaseGeometry
+
+WGS84_SRID = 4326
+WEB_MERCATOR_SRID = 3857
+EARTH_RADIUS_M = 6_371_008.8
+METERS_PER_FOOT = 0.3048
+METERS_PER_MILE = 1609.344
+
+TO_WEB_MERCATOR = Transformer.from_crs(WGS84_SRID, WEB_MERCATOR_SRID, always_xy=True)
+
+# West, south, east, north.
+Bounds = tuple[float, float, float, float]
+
+
+def convert_to_shapely(geometry: GEOSGeometry) -> BaseGeometry:
+    return shapely.from_wkb(bytes(geometry.wkb))
+
+
+def convert_to_geos(geometry: BaseGeometry, srid: int = WGS84_SRID) -> GEOSGeometry:
+    return GEOSGeometry(memoryview(geometry.wkb), srid=srid)

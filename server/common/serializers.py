@@ -1,0 +1,82 @@
+"""Serializers and fields shared by the API's apps."""
+
+import math
+from typing import Any
+
+import shapely
+from django.contrib.gis.geos import GEOSGeometry
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+from shapely.geometry import mapping
+
+from common.geometry import convert_to_shapely
+
+COORDINATE_DECIMAL_COUNT = 5  # About 1 m.
+POSITION_DEPTH_BY_GEOMETRY_TYPE = {
+    "Point": 0,
+    "LineString": 1,
+    "MultiLineString": 2,
+    "Polygon": 2,
+    "MultiPolygon": 3,
+}
+
+
+class ErrorSerializer(serializers.Serializer[Any]):
+    detail = serializers.CharField()
+    fieldErrors = serializers.DictField(child=serializers.CharField(), required=False)
+
+
+def build_geometry_schema(geometry_type: str) -> dict[str, Any]:
+    coordinates: dict[str, Any] = {"type": "array", "items": {"type": "number"}}
+    for _ in range(POSITION_DEPTH_BY_GEOMETRY_TYPE[geometry_type]):
+        coordinates = {"type": "array", "items": coordinates}
+    return {
+        "type": "object",
+        "required": ["type", "coordinates"],
+        "properties": {
+            "type": {"type": "string", "enum": [geometry_type]},
+            "coordinates": coordinates,
+        },
+    }
+
+
+@extend_schema_field(
+    {"oneOf": [build_geometry_schema(name) for name in POSITION_DEPTH_BY_GEOMETRY_TYPE]},
+    component_name="Geometry",
+)
+class GeometryField(serializers.Field[GEOSGeometry, Any, Any, Any]):
+    """Writes an EPSG:4326 geometry as GeoJSON."""
+
+    def to_representation(self, value: GEOSGeometry) -> dict[str, Any]:
+        rounded_geometry = shapely.transform(
+            convert_to_shapely(value),
+            lambda coordinates: coordinates.round(COORDINATE_DECIMAL_COUNT),
+        )
+        return mapping(rounded_geometry)
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Rejects NaN, which passes `min_value` and `max_value`, and infinity."""
+
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+class LatitudeField(FiniteFloatField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-90, max_value=90, **kwargs)
+
+
+class LongitudeField(FiniteFloatField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-180, max_value=180, **kwargs)
+
+
+def validate_input(serializer_class: type[serializers.Serializer[Any]], data: Any) -> Any:
+    """Return the validated `data`, or raise the ValidationError that becomes a 400."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return serializer.validated_data

@@ -1,0 +1,22 @@
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
+from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import NotFound
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from common.serializers import ErrorSerializer
+from common.views import PublicAPIView
+from places.queries import get_detailed_places
+from places.serializers import PlaceSerializer
+
+
+@method_decorator(gzip_page, name="dispatch")
+class PlaceView(PublicAPIView):
+    @extend_schema(operation_id="getPlace", responses={200: PlaceSerializer, 404: ErrorSerializer})
+    def get(self, request: Request, place_id: str) -> Response:
+        """Return everything that the page of a place shows."""
+        place = get_detailed_places().filter(id=place_id).first()
+        if place is None:
+            raise NotFound("We couldn’t find that place.")
+        return Response(PlaceSerializer(place).data)
