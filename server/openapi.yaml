@@ -3,6 +3,23 @@ info:
   title: Tarnway API
   version: '1'
 paths:
+  /api/v1/data-sources/:
+    get:
+      operationId: listDataSources
+      description: Return the datasets that the catalogue holds records from.
+      tags:
+      - data-sources
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DataSource'
+          description: ''
   /api/v1/place-count/:
     get:
       operationId: countPlaces
@@ -283,6 +300,223 @@ paths:
           description: ''
 components:
   schemas:
+    AgencyPhoto:
+      type: object
+      properties:
+        url:
+          type: string
+        title:
+          type: string
+        credit:
+          type: string
+      required:
+      - credit
+      - title
+      - url
+    Amenity:
+      type: object
+      properties:
+        name:
+          enum:
+          - drinkingWater
+          - flushToilets
+          - vaultToilets
+          - toilets
+          - showers
+          - foodLockers
+          - fireRings
+          - pets
+          - electricHookups
+          - dumpStation
+          - trashCollection
+          - cellSignal
+          type: string
+          x-spec-enum-id: a05d740550b3d26d
+        status:
+          enum:
+          - 'yes'
+          - seasonal
+          - 'no'
+          type: string
+          x-spec-enum-id: 92f7664d1a929665
+      required:
+      - name
+      - status
+    Campground:
+      type: object
+      properties:
+        type:
+          enum:
+          - reservable
+          - first_come
+          - dispersed
+          - null
+          type: string
+          x-spec-enum-id: d97110209c463257
+          nullable: true
+        priceUsd:
+          type: number
+          format: double
+          nullable: true
+        siteCount:
+          type: integer
+          nullable: true
+        bookingUrl:
+          type: string
+        maxVehicleFt:
+          type: integer
+          nullable: true
+        checkInTime:
+          type: string
+        checkOutTime:
+          type: string
+        feeText:
+          type: string
+        seasonText:
+          type: string
+        closureText:
+          type: string
+        amenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgencyPhoto'
+        sites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Campsite'
+      required:
+      - amenities
+      - bookingUrl
+      - checkInTime
+      - checkOutTime
+      - closureText
+      - feeText
+      - maxVehicleFt
+      - photos
+      - priceUsd
+      - seasonText
+      - siteCount
+      - sites
+      - type
+    Campsite:
+      type: object
+      properties:
+        id:
+          type: string
+        siteCode:
+          type: string
+        loop:
+          type: string
+        kind:
+          enum:
+          - tent
+          - rv
+          - both
+          - null
+          type: string
+          x-spec-enum-id: c40e5d894fd3eb38
+          nullable: true
+        typeName:
+          type: string
+        isGroup:
+          type: boolean
+        hookups:
+          type: array
+          items:
+            enum:
+            - electric
+            - water
+            - sewer
+            type: string
+            x-spec-enum-id: 9a47d9bbde3f31fd
+        absentHookups:
+          type: array
+          items:
+            enum:
+            - electric
+            - water
+            - sewer
+            type: string
+            x-spec-enum-id: 9a47d9bbde3f31fd
+        priceUsd:
+          type: number
+          format: double
+          nullable: true
+        maxVehicleFt:
+          type: integer
+          nullable: true
+        maxPeople:
+          type: integer
+          nullable: true
+        shade:
+          enum:
+          - none
+          - partial
+          - full
+          - null
+          type: string
+          x-spec-enum-id: 35086496fa1f9a4b
+          nullable: true
+        petsAllowed:
+          type: boolean
+          nullable: true
+        waterAvailable:
+          type: boolean
+          nullable: true
+        accessible:
+          type: boolean
+          nullable: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgencyPhoto'
+      required:
+      - absentHookups
+      - accessible
+      - hookups
+      - id
+      - isGroup
+      - kind
+      - loop
+      - maxPeople
+      - maxVehicleFt
+      - petsAllowed
+      - photos
+      - priceUsd
+      - shade
+      - siteCode
+      - typeName
+      - waterAvailable
+    DataSource:
+      type: object
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        url:
+          type: string
+        license:
+          type: string
+        supplies:
+          type: string
+        checkedAt:
+          type: string
+          format: date-time
+        recordCount:
+          type: integer
+      required:
+      - checkedAt
+      - key
+      - license
+      - name
+      - recordCount
+      - supplies
+      - url
     Error:
       type: object
       properties:
@@ -416,6 +650,67 @@ components:
       - height
       - projection
       - width
+    LongTrail:
+      type: object
+      properties:
+        waypoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/LongTrailPoint'
+      required:
+      - waypoints
+    LongTrailPoint:
+      type: object
+      properties:
+        id:
+          type: string
+        category:
+          enum:
+          - water
+          - resupply
+          - ranger
+          - bailout
+          type: string
+          x-spec-enum-id: e22dc7575aa586b3
+        name:
+          type: string
+        note:
+          type: string
+        isSeasonal:
+          type: boolean
+          nullable: true
+        lon:
+          type: number
+          format: double
+        lat:
+          type: number
+          format: double
+        mileFromStart:
+          type: number
+          format: double
+        offsetM:
+          type: number
+          format: double
+        sourceName:
+          type: string
+        sourceUrl:
+          type: string
+        checkedAt:
+          type: string
+          format: date-time
+      required:
+      - category
+      - checkedAt
+      - id
+      - isSeasonal
+      - lat
+      - lon
+      - mileFromStart
+      - name
+      - note
+      - offsetM
+      - sourceName
+      - sourceUrl
     MatchCount:
       type: object
       properties:
@@ -423,6 +718,56 @@ components:
           type: integer
       required:
       - count
+    Park:
+      type: object
+      properties:
+        phone:
+          type: string
+        website:
+          type: string
+        designation:
+          type: string
+        areaAcres:
+          type: integer
+          nullable: true
+        feeText:
+          type: string
+        hoursText:
+          type: string
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParkAlert'
+      required:
+      - alerts
+      - areaAcres
+      - designation
+      - feeText
+      - hoursText
+      - phone
+      - website
+    ParkAlert:
+      type: object
+      properties:
+        title:
+          type: string
+        description:
+          type: string
+        category:
+          enum:
+          - danger
+          - closure
+          - caution
+          - information
+          type: string
+          x-spec-enum-id: fbffeebdb19a1671
+        url:
+          type: string
+      required:
+      - category
+      - description
+      - title
+      - url
     Place:
       type: object
       properties:
@@ -440,6 +785,11 @@ components:
           type: string
         areaName:
           type: string
+        parkId:
+          type: string
+          nullable: true
+        description:
+          type: string
         geometry:
           $ref: '#/components/schemas/Geometry'
         lon:
@@ -451,6 +801,8 @@ components:
         agencyName:
           type: string
         agencyUrl:
+          type: string
+        agencyPhone:
           type: string
         stateCode:
           type: string
@@ -475,16 +827,34 @@ components:
           allOf:
           - $ref: '#/components/schemas/Trail'
           nullable: true
+        campground:
+          allOf:
+          - $ref: '#/components/schemas/Campground'
+          nullable: true
+        park:
+          allOf:
+          - $ref: '#/components/schemas/Park'
+          nullable: true
+        longTrail:
+          allOf:
+          - $ref: '#/components/schemas/LongTrail'
+          nullable: true
       required:
       - agencyName
+      - agencyPhone
       - agencyUrl
       - areaName
+      - campground
+      - description
       - geometry
       - id
       - kind
       - lat
       - lon
+      - longTrail
       - name
+      - park
+      - parkId
       - photoCredit
       - photoUrl
       - picture

@@ -1,5 +1,8 @@
 from django.urls import path
 
-from places.views import PlaceView
+from places.views import DataSourceListView, PlaceView
 
-urlpatterns = [path("places/<slug:place_id>/", PlaceView.as_view())]
+urlpatterns = [
+    path("data-sources/", DataSourceListView.as_view()),
+    path("places/<slug:place_id>/", PlaceView.as_view()),
+]

@@ -7,8 +7,9 @@ from rest_framework.response import Response
 
 from common.serializers import ErrorSerializer
 from common.views import PublicAPIView
+from places.models import DataSource
 from places.queries import get_detailed_places
-from places.serializers import PlaceSerializer
+from places.serializers import DataSourceSerializer, PlaceSerializer
 
 
 @method_decorator(gzip_page, name="dispatch")
@@ -20,3 +21,11 @@ class PlaceView(PublicAPIView):
         if place is None:
             raise NotFound("We couldn’t find that place.")
         return Response(PlaceSerializer(place).data)
+
+
+class DataSourceListView(PublicAPIView):
+    @extend_schema(operation_id="listDataSources", responses=DataSourceSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """Return the datasets that the catalogue holds records from."""
+        sources = DataSource.objects.filter(record_count__gt=0)
+        return Response(DataSourceSerializer(sources, many=True).data)
