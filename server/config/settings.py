@@ -158,7 +158,7 @@ MAP_CREDIT: str = env.str(
     "MAP_CREDIT", default="© OpenMapTiles © OpenStreetMap contributors · USGS · NPS"
 )
 PICTURE_CREDIT: str = env.str("PICTURE_CREDIT", default="USGS · © OpenStreetMap")
-# An MMDB file with flat `latitude` and `longitude` fields.
+# An MMDB file with flat `country_code`, `latitude` and `longitude` fields.
 IP_LOCATION_DATABASE: str = env.str("IP_LOCATION_DATABASE", default="")
 
 USER_AGENT = f"Tarnway/1 (+{PUBLIC_URL})"

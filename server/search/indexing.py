@@ -10,14 +10,13 @@ from django.db import connection, transaction
 from django.db.models import F
 from django.utils import timezone
 
-from common.geometry import TO_WEB_MERCATOR, WEB_MERCATOR_SRID
+from common.geometry import TO_WEB_MERCATOR, WEB_MERCATOR_SRID, WORLD_WIDTH_M
 from places.models import Place, PlaceKind, RouteType
 from search.models import ALL_PINS_ZOOM, PlaceSummary
 from search.sphere import compute_unit_vector
 from search.text import build_acronym, build_search_text
 
 BATCH_SIZE = 2000
-WORLD_WIDTH_M = 40_075_016.686
 PIN_CELLS_PER_TILE_SIDE = 12
 
 PLACE_COLUMNS = ("kind", "name", "area_name", "state_code", "photo_url", "photo_credit", "point")

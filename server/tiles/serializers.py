@@ -1,12 +1,11 @@
 from typing import Any
 
-import numpy as np
 from django.conf import settings
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from places.models import Place
-from tiles.pictures.framing import LAYOUTS, Projection, fit_projection, get_route_parts
+from tiles.pictures.framing import LAYOUTS, Projection, fit_route_projection, get_route_parts
 
 
 class ProjectionSerializer(serializers.Serializer[Projection]):
@@ -35,6 +34,16 @@ class HeroPictureField(serializers.Field[Place, Any, Any, Any]):
             "width": layout.width,
             "height": layout.height,
             "credit": settings.PICTURE_CREDIT,
-            "projection": fit_projection(value, np.vstack(parts), layout) if parts else None,
+            "projection": fit_route_projection(value, parts, layout) if parts else None,
         }
         return HeroPictureSerializer(picture).data
+
+
+class ApproximateLocationSerializer(serializers.Serializer[Any]):
+    lon = serializers.FloatField()
+    lat = serializers.FloatField()
+
+
+class MapConfigSerializer(serializers.Serializer[Any]):
+    credit = serializers.CharField()
+    approximateLocation = ApproximateLocationSerializer(allow_null=True)

@@ -1,8 +1,10 @@
 import tempfile
+from collections.abc import Callable
 from pathlib import Path
 
 from django.core.files import File
-from django.core.files.storage import FileSystemStorage
+from django.core.files.base import ContentFile
+from django.core.files.storage import FileSystemStorage, storages
 
 
 class AtomicFileSystemStorage(FileSystemStorage):
@@ -18,3 +20,17 @@ class AtomicFileSystemStorage(FileSystemStorage):
             temporary_file.writelines(content.chunks())
         Path(temporary_file.name).replace(path)
         return name
+
+
+def read_or_render(name: str, render_content: Callable[[], bytes]) -> bytes:
+    """Return the stored file `name`, rendering and storing it on first use."""
+    storage = storages["tiles"]
+    try:
+        with storage.open(name) as file:
+            return bytes(file.read())
+    except FileNotFoundError:
+        content = render_content()
+    # Empty results are not stored: requests outside the data would fill the disk with files.
+    if content:
+        storage.save(name, ContentFile(content))
+    return content

@@ -9,17 +9,12 @@ import shapely
 from numpy.typing import NDArray
 
 from common.geometry import TO_WEB_MERCATOR, convert_to_shapely
-from places.models import Place, PlaceKind
+from places.models import Place
 
 # The view looks north: ground distances shrink vertically, and height shifts a point up.
 GROUND_FORESHORTENING = 0.74
 HEIGHT_SHIFT = 0.7
-MIN_VIEW_WIDTH_M = {
-    PlaceKind.TRAIL: 3500,
-    PlaceKind.LONG_TRAIL: 3500,
-    PlaceKind.CAMPGROUND: 7000,
-    PlaceKind.PARK: 14000,
-}
+MIN_ROUTE_VIEW_WIDTH_M = 3500
 
 
 @dataclass(frozen=True)
@@ -34,7 +29,7 @@ class PictureLayout:
 LAYOUTS = {
     "card": PictureLayout(760, 340, (0.16, 0.13, 0.84, 0.87), 6),
     # The hero's buttons cover its top, and its title covers its bottom.
-    "hero": PictureLayout(900, 680, (0.2, 0.2, 0.7, 0.62), 7),
+    "hero": PictureLayout(900, 680, (0.26, 0.2, 0.74, 0.62), 7),
     "square": PictureLayout(300, 300, (0.14, 0.16, 0.86, 0.84), 5),
 }
 
@@ -55,6 +50,12 @@ class Projection:
             self.offset_y + y * self.scale_y + elevation_m * self.scale_elevation,
         )
 
+    def unproject_pixel(self, column: float, row: float, elevation_m: float) -> tuple[float, float]:
+        return (
+            (column - self.offset_x) / self.scale_x,
+            (row - self.offset_y - elevation_m * self.scale_elevation) / self.scale_y,
+        )
+
 
 def get_route_parts(place: Place) -> list[NDArray[np.float64]]:
     """Return each line of the route as (x, y, elevation) rows; empty without a profile."""
@@ -71,9 +72,17 @@ def get_route_parts(place: Place) -> list[NDArray[np.float64]]:
     return np.split(np.column_stack([x, y, elevations_m]), np.flatnonzero(is_gap) + 1)
 
 
-def fit_projection(place: Place, points: NDArray[np.float64], layout: PictureLayout) -> Projection:
+def fit_route_projection(
+    place: Place, parts: list[NDArray[np.float64]], layout: PictureLayout
+) -> Projection:
+    return fit_projection(np.vstack(parts), place.point.y, MIN_ROUTE_VIEW_WIDTH_M, layout)
+
+
+def fit_projection(
+    points: NDArray[np.float64], lat: float, min_view_width_m: float, layout: PictureLayout
+) -> Projection:
     """Return the projection that centers the (x, y, elevation) `points` in the subject box."""
-    units_per_meter = 1 / math.cos(math.radians(place.point.y))
+    units_per_meter = 1 / math.cos(math.radians(lat))
     height_shift = HEIGHT_SHIFT * units_per_meter
     view_x = points[:, 0]
     view_y = points[:, 1] * GROUND_FORESHORTENING + points[:, 2] * height_shift
@@ -81,7 +90,7 @@ def fit_projection(place: Place, points: NDArray[np.float64], layout: PictureLay
     scale = 1 / max(
         float(np.ptp(view_x)) / ((right - left) * layout.width),
         float(np.ptp(view_y)) / ((bottom - top) * layout.height),
-        MIN_VIEW_WIDTH_M[PlaceKind(place.kind)] * units_per_meter / layout.width,
+        min_view_width_m * units_per_meter / layout.width,
     )
     return Projection(
         scale_x=scale,
