@@ -12,10 +12,18 @@ const START_POSITIONS = {
 const PORT_OFFSETS = { dev: 0, e2e: 10, screenshots: 20, benchmark: 30 };
 
 export type StackName = keyof typeof PORT_OFFSETS;
-export type Stack = ReturnType<typeof configureStack>;
+
+export interface Stack {
+  name: StackName;
+  dataset: 'real' | 'demo';
+  directory: string;
+  ports: Record<'api' | 'upstreamStub' | 'smtp' | 'inbox' | 'metro' | 'preview', number>;
+  environment: NodeJS.ProcessEnv;
+  startPosition: { lon: number; lat: number };
+}
 
 /** Returns the ports, directories and server environment of one local copy of the system. */
-export function configureStack(name: StackName) {
+export function configureStack(name: StackName): Stack {
   const sourceDataDirectory = path.resolve(
     ROOT_DIRECTORY,
     process.env.SOURCE_DATA_DIRECTORY ?? '../shared/data',
@@ -60,6 +68,7 @@ export function configureStack(name: StackName) {
     }),
     SEED_DATASET: dataset,
     EXPO_NO_TELEMETRY: '1',
+    NO_UPDATE_CHECK: '1',
     PYTHONUNBUFFERED: '1',
     ...process.env,
     DATABASE_URL: databaseUrl.href,

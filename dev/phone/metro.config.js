@@ -1,0 +1,6 @@
+const config = require('expo/metro-config').getDefaultConfig(__dirname);
+
+config.watchFolders = [require('node:path').resolve(__dirname, '../..')];
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(local|venv)[\\/]/].flat();
+
+module.exports = config;

@@ -1,0 +1,68 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { DeviceState } from '../../dev/preview/deviceStore';
+
+/** Drives the app in the preview as a user would, and the simulated phone around it. */
+export class AppDriver {
+  constructor(readonly page: Page) {}
+
+  /** Launches the app at `path`. A second call is a restart that keeps the phone's data. */
+  async launch(path = '/', device: Partial<DeviceState> = {}): Promise<void> {
+    await this.page.goto('/preview.css');
+    await this.page.evaluate((changes) => {
+      const { state } = JSON.parse(localStorage.getItem('simulatedDevice') ?? '{}');
+      localStorage.setItem(
+        'simulatedDevice',
+        JSON.stringify({ state: { ...state, ...changes }, version: 0 }),
+      );
+    }, device);
+    await this.page.goto(path);
+    await this.page
+      .getByRole('main')
+      .getByRole('button')
+      .or(this.page.getByRole('tab'))
+      .first()
+      .waitFor({ timeout: 90_000 });
+  }
+
+  async setDevice(changes: Partial<DeviceState>): Promise<void> {
+    await this.page.evaluate((state) => void window.deviceStore.setState(state), changes);
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Finds text on the screen in front; covered screens stay mounted. */
+  getText(text: string | RegExp): Locator {
+    return this.page
+      .getByText(text)
+      .and(this.page.locator('main :not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  async searchFor(queryText: string, kindTab = 'Trails'): Promise<void> {
+    await this.openTab('Search');
+    await this.openTab(kindTab);
+    await this.page.getByRole('searchbox').fill(queryText);
+  }
+
+  getResultCard(name: string): Locator {
+    return this.page
+      .getByTestId('place-card')
+      .filter({ has: this.page.getByText(name, { exact: true }) })
+      .first();
+  }
+
+  async openPlace(name: string, kindTab = 'Trails'): Promise<void> {
+    await this.searchFor(name, kindTab);
+    // The list recycles cards, so a card is clicked only once the results are those of `name`.
+    await expect(this.page.getByLabel(`Results for ${name}`, { exact: true })).toBeVisible();
+    await this.getResultCard(name).click();
+    await expect(this.page.getByRole('heading', { name, exact: true })).toBeVisible();
+  }
+}

@@ -1,0 +1,74 @@
+import { execFileSync } from 'node:child_process';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { AppDriver } from './AppDriver';
+import { applyFontScale } from './fontScale';
+import { MapDriver } from './MapDriver';
+import type { StackOptions } from './stack';
+import { configureStack, ROOT_DIRECTORY } from '../../dev/stack/stack.config';
+
+export interface TestOptions extends StackOptions {
+  fontScale: number;
+}
+
+interface Fixtures {
+  app: AppDriver;
+  map: MapDriver;
+  /** Writes screenshots/PROJECT/NAME.png once maps and pictures have loaded. */
+  saveScreenshot: (name: string) => Promise<void>;
+  /** Runs `manage.py` against the stack's database and returns its output. */
+  runManagementCommand: (...commandArguments: string[]) => string;
+  /** Replaces the upstream stub's state for `host` until the test ends. */
+  setUpstreamState: (host: string, state: object) => Promise<void>;
+}
+
+export const test = baseTest.extend<TestOptions & Fixtures>({
+  stack: [configureStack('e2e'), { option: true }],
+  fontScale: [1, { option: true }],
+  app: async ({ page }, provide) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+        console.error(`[browser] ${message.text()}`);
+    });
+    await provide(new AppDriver(page));
+    expect(pageErrors).toEqual([]);
+  },
+  map: ({ page }, provide) => provide(new MapDriver(page)),
+  saveScreenshot: ({ page, map, fontScale }, provide, { project }) =>
+    provide(async (name) => {
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+      );
+      await map.waitUntilIdle();
+      if (fontScale !== 1) await page.evaluate(applyFontScale, fontScale);
+      // The first capture forces the frames in which layout and image callbacks run.
+      await page.screenshot({ animations: 'disabled' });
+      await map.waitUntilIdle();
+      await page.screenshot({
+        path: `${ROOT_DIRECTORY}/screenshots/${project.name}/${name}.png`,
+        animations: 'disabled',
+      });
+    }),
+  runManagementCommand: ({ stack }, provide) =>
+    provide((...commandArguments) =>
+      execFileSync('python', ['server/manage.py', ...commandArguments], {
+        cwd: ROOT_DIRECTORY,
+        env: stack.environment,
+        encoding: 'utf8',
+      }),
+    ),
+  setUpstreamState: async ({ stack, request }, provide) => {
+    const stateUrls = new Set<string>();
+    await provide(async (host, state) => {
+      const url = `http://127.0.0.1:${stack.ports.upstreamStub}/_state/${host}`;
+      stateUrls.add(url);
+      await request.put(url, { data: state });
+    });
+    for (const url of stateUrls) await request.put(url, { data: {} });
+  },
+});
+
+export { expect };

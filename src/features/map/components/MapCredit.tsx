@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '@/shared/components';
+import { createThemedStyles, radius } from '@/shared/design';
+
+import { useMapConfig } from '../hooks/useMapConfig';
+
+/** The credit line that the map data's licenses require. */
+export function MapCredit(): ReactNode {
+  const styles = useStyles();
+  const { credit } = useMapConfig();
+  if (!credit) return null;
+  return (
+    <Text variant="credit" color="textSecondary" maxFontSizeMultiplier={1} style={styles.credit}>
+      {credit}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  credit: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: `${colors.surface}E6`,
+  },
+}));

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import {
+  CompactPlaceCard,
+  type PlaceKind,
+  type PlaceSummary,
+  usePlaceSearch,
+} from '@/features/places';
+import { Section } from '@/shared/components';
+import { spacing } from '@/shared/design';
+import { measureDistanceM } from '@/shared/geo/measurement';
+import { METERS_PER_MILE, useUnits } from '@/shared/units';
+
+const NEARBY_RADIUS_M = 25 * METERS_PER_MILE;
+const MAX_CARD_COUNT = 10;
+
+interface NearbyPlacesProps {
+  title: string;
+  kind: PlaceKind;
+  origin: Pick<PlaceSummary, 'id' | 'lon' | 'lat'>;
+}
+
+/** A scrolling row of the nearest places of one kind. It is absent when there are none. */
+export function NearbyPlaces({
+  title,
+  kind,
+  origin: { id, lon, lat },
+}: NearbyPlacesProps): ReactNode {
+  const navigation = useNavigation();
+  const { formatDistance } = useUnits();
+  const { data } = usePlaceSearch({ kind, lon, lat, radiusM: NEARBY_RADIUS_M });
+  const places = (data?.pages[0]?.results ?? [])
+    .filter((place) => place.id !== id)
+    .slice(0, MAX_CARD_COUNT);
+  if (places.length === 0) return null;
+  return (
+    <Section title={title}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.rowContent}
+      >
+        {places.map((place) => (
+          <CompactPlaceCard
+            key={place.id}
+            place={place}
+            subtitle={`${formatDistance(measureDistanceM([lon, lat], [place.lon, place.lat]))} away`}
+            onPress={() => navigation.navigate('Place', { placeId: place.id })}
+            style={styles.card}
+          />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.lg },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  card: { width: 290 },
+});

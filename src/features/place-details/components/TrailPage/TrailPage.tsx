@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import type { Place, Trail } from '@/features/places';
+
+import { useRouteMarker } from '../../hooks/useRouteMarker';
+import { NearbyPlaces } from '../NearbyPlaces';
+import { PlacePage } from '../PlacePage';
+import { ElevationCard } from './ElevationCard';
+import { FigureSources } from './FigureSources';
+import { TrailRules } from './TrailRules';
+import { TrailSummary } from './TrailSummary';
+
+/** The page of a trail. */
+export function TrailPage({ place, trail }: { place: Place; trail: Trail }): ReactNode {
+  const [marker, setMarkerDistanceM] = useRouteMarker(place);
+  return (
+    <PlacePage place={place} summary={<TrailSummary trail={trail} />} heroMarker={marker}>
+      <ElevationCard
+        place={place}
+        trail={trail}
+        marker={marker}
+        onMarkerChange={setMarkerDistanceM}
+      />
+      <TrailRules place={place} trail={trail} />
+      <NearbyPlaces title="Camps nearby" kind="campground" origin={place} />
+      <FigureSources place={place} />
+    </PlacePage>
+  );
+}

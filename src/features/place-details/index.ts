@@ -1,0 +1,2 @@
+export { PlaceMapScreen } from './screens/PlaceMapScreen';
+export { PlaceScreen } from './screens/PlaceScreen';

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Text, Touchable } from '@/shared/components';
+import { spacing } from '@/shared/design';
+import { joinDetails } from '@/shared/format';
+import { useUnits } from '@/shared/units';
+
+import { formatArea } from '../services/placeText.service';
+import type { PlaceSummary } from '../types';
+import { KeyFacts } from './KeyFacts';
+import { PlacePicture } from './PlacePicture';
+
+interface PlaceCardProps {
+  place: PlaceSummary;
+  distanceM?: number;
+  /** Over the picture's upper left. */
+  badges?: ReactNode;
+  /** A round button over the picture's upper right. */
+  action?: ReactNode;
+  onPress: () => void;
+}
+
+/** A full-width card with a large picture. */
+export function PlaceCard({
+  place,
+  distanceM,
+  badges,
+  action,
+  onPress,
+}: PlaceCardProps): ReactNode {
+  const { formatDistance } = useUnits();
+  const area = joinDetails(place.trailheadName && `From ${place.trailheadName}`, formatArea(place));
+  return (
+    <Card hasPadding={false}>
+      <Touchable testID="place-card" onPress={onPress}>
+        <PlacePicture place={place} layout="card" style={styles.picture} />
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <Text variant="heading">{place.name}</Text>
+            {distanceM !== undefined && (
+              <Text variant="detail" color="textSecondary">
+                {formatDistance(distanceM)} away
+              </Text>
+            )}
+          </View>
+          {area !== '' && (
+            <Text variant="detail" color="textSecondary" numberOfLines={1}>
+              {area}
+            </Text>
+          )}
+          <KeyFacts place={place} />
+        </View>
+        <View style={styles.badges}>{badges}</View>
+      </Touchable>
+      <View style={styles.action}>{action}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { height: 160 },
+  text: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: 60,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+  },
+  action: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,22 @@
+export { CompactPlaceCard } from './components/CompactPlaceCard';
+export { DifficultyMark } from './components/DifficultyMark';
+export { FACT_ROW_INSET, FactRow } from './components/FactRow';
+export { FilterBar } from './components/FilterBar';
+export { KeyFacts } from './components/KeyFacts';
+export { PlaceCard } from './components/PlaceCard';
+export { PlacePicture } from './components/PlacePicture';
+export { SourceCaption } from './components/SourceCaption';
+export { usePlace } from './hooks/usePlace';
+export { usePlaceCount, usePlaceSearch } from './hooks/usePlaceSearch';
+export * from './places.config';
+export { countActiveFilters, toggleOption } from './services/filters.service';
+export { loadPlace } from './services/place.service';
+export { summarizePlace } from './services/placeSummary.service';
+export {
+  findFactSource,
+  formatArea,
+  formatKeyFacts,
+  formatSource,
+} from './services/placeText.service';
+export { usePlaceFilters } from './store/placeFiltersStore';
+export type * from './types';

@@ -1,0 +1,52 @@
+import {
+  formatCount,
+  formatPrice,
+  formatRecentDay,
+  formatWalkingTime,
+  joinDetails,
+} from '@/shared/format';
+import type { Units } from '@/shared/units';
+
+import { CAMPGROUND_TYPE_LABELS } from '../places.config';
+import type { FactSource, Place, PlaceSummary } from '../types';
+
+const MAX_FRESH_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** "Yosemite National Park, CA" */
+export function formatArea({ areaName, stateCode }: Pick<Place, 'areaName' | 'stateCode'>): string {
+  return [areaName, stateCode].filter(Boolean).join(', ');
+}
+
+/** "14.0 mi · 4,913 ft gain · 7 h" or "Reservable · From $26 · 235 sites". Omits unknown facts. */
+export function formatKeyFacts(place: PlaceSummary, units: Units): string {
+  const { kind, lengthM, gainM, estMinutes, routeType, campgroundType, priceUsd, siteCount } =
+    place;
+  return joinDetails(
+    lengthM !== null &&
+      `${units.formatDistance(lengthM)}${kind === 'trail' && routeType === 'one_way' ? ' one way' : ''}`,
+    gainM !== null && `${units.formatHeight(gainM)} gain`,
+    kind === 'trail' && estMinutes !== null && formatWalkingTime(estMinutes),
+    campgroundType && CAMPGROUND_TYPE_LABELS[campgroundType],
+    priceUsd !== null && (priceUsd === 0 ? 'Free' : `From ${formatPrice(priceUsd)}`),
+    siteCount ? formatCount(siteCount, 'site') : null,
+  );
+}
+
+export function findFactSource(
+  place: Pick<Place, 'sources'>,
+  field: string,
+): FactSource | undefined {
+  return place.sources.find((source) => source.field === field);
+}
+
+/** "National Park Service · Checked Sep 17" */
+export function formatSource({ sourceName, checkedAt }: FactSource): string {
+  return joinDetails(
+    sourceName,
+    checkedAt ? `Checked ${formatRecentDay(checkedAt)}` : 'Not checked yet',
+  );
+}
+
+export function isSourceStale({ checkedAt }: FactSource, nowMs: number): boolean {
+  return checkedAt !== null && nowMs - Date.parse(checkedAt) > MAX_FRESH_AGE_MS;
+}

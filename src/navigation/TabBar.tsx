@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName, Text, Touchable } from '@/shared/components';
+import { createThemedStyles, radius, spacing } from '@/shared/design';
+
+const TAB_ICONS: Record<string, { normal: IconName; selected: IconName }> = {
+  Map: { normal: 'map-outline', selected: 'map' },
+  Search: { normal: 'magnify', selected: 'magnify' },
+  Record: { normal: 'record-circle-outline', selected: 'record-circle' },
+  Saved: { normal: 'bookmark-outline', selected: 'bookmark' },
+  More: { normal: 'dots-horizontal', selected: 'dots-horizontal' },
+};
+
+/** The bottom tabs, with a pill behind the selected icon. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primaryPressed' : 'textSecondary';
+        const icon = TAB_ICONS[name]?.[isSelected ? 'selected' : 'normal'];
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              {icon && <Icon name={icon} size={24} color={color} />}
+            </View>
+            <Text
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={color}
+              maxFontSizeMultiplier={1.3}
+            >
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm },
+  pill: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
+  selectedPill: { backgroundColor: colors.primaryTint },
+}));

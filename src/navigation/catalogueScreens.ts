@@ -1,0 +1,13 @@
+import { createNativeStackScreen } from '@react-navigation/native-stack';
+
+import { PlaceMapScreen, PlaceScreen } from '@/features/place-details';
+
+export const catalogueScreens = {
+  Place: createNativeStackScreen({
+    screen: PlaceScreen,
+    linking: 'places/:placeId',
+    // Without an id, navigating from one place to another would replace the page.
+    getId: ({ params }) => params.placeId,
+  }),
+  PlaceMap: { screen: PlaceMapScreen, linking: 'places/:placeId/map' },
+};

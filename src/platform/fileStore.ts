@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore, StoredPath } from '@/shared/services';
+
+function splitPath(path: StoredPath): [Directory, ...string[]] {
+  const [root, ...segments] = path.split('/');
+  return [root === 'cache' ? Paths.cache : Paths.document, ...segments];
+}
+
+export function getFile(path: StoredPath): File {
+  return new File(...splitPath(path));
+}
+
+export function getDirectory(path: StoredPath): Directory {
+  return new Directory(...splitPath(path));
+}
+
+function prepareDestination(path: StoredPath): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  if (file.exists) file.delete();
+  return file;
+}
+
+export const fileStore: FileStore = {
+  writeFile: async (path, content) => prepareDestination(path).write(content),
+  importFile: async (sourceUri, path) => new File(sourceUri).copy(prepareDestination(path)),
+  readFile: async (path) => getFile(path).bytes(),
+  async getFileSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : null;
+  },
+  async deleteFile(path) {
+    const file = getFile(path);
+    if (file.exists) file.delete();
+  },
+  async deleteDirectory(path) {
+    const directory = getDirectory(path);
+    if (directory.exists) directory.delete();
+  },
+  resolveUri: async (path) => getFile(path).uri,
+  getDiskSpace: async () => ({
+    freeBytes: Paths.availableDiskSpace,
+    totalBytes: Paths.totalDiskSpace,
+  }),
+};

@@ -1,0 +1,109 @@
+import {
+  Camera,
+  type CameraRef,
+  GeoJSONSource,
+  Layer,
+  Map as MapLibreMap,
+  type MapRef,
+  type PressEvent,
+  RasterSource,
+} from '@maplibre/maplibre-react-native';
+import { memo, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import {
+  convertToPressedFeature,
+  listPressableLayerIds,
+  type MapOverlay,
+  type MapRendererProps,
+  MAX_MAP_ZOOM,
+  PRESS_TOLERANCE_PX,
+} from '@/shared/services/mapRenderer';
+
+import { watchTileFailures } from './tileFailureLog';
+
+/** Draws the map with MapLibre Native. */
+export function NativeMapRenderer({
+  mapStyle,
+  overlays,
+  cameraTarget,
+  gestures,
+  onPress,
+  onCameraChange,
+  onLoadError,
+}: MapRendererProps): ReactNode {
+  const mapRef = useRef<MapRef>(null);
+  const cameraRef = useRef<CameraRef>(null);
+  const [initialTarget] = useState(cameraTarget);
+  // Camera methods throw until the native view exists.
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady && cameraTarget !== initialTarget)
+      cameraRef.current?.easeTo({ ...cameraTarget.camera, duration: cameraTarget.durationMs });
+  }, [isReady, cameraTarget, initialTarget]);
+
+  const handleTileFailure = useEffectEvent(() => onLoadError('tile'));
+  useEffect(() => watchTileFailures(() => handleTileFailure()), []);
+
+  const handlePress = async ({ lngLat, point: [x, y] }: PressEvent): Promise<void> => {
+    const layers = listPressableLayerIds(overlays);
+    // An empty `layers` option would query every layer of the style.
+    const features =
+      layers.length === 0
+        ? []
+        : await mapRef.current?.queryRenderedFeatures(
+            [
+              [x - PRESS_TOLERANCE_PX, y - PRESS_TOLERANCE_PX],
+              [x + PRESS_TOLERANCE_PX, y + PRESS_TOLERANCE_PX],
+            ],
+            { layers },
+          );
+    onPress({ position: lngLat, features: (features ?? []).map(convertToPressedFeature) });
+  };
+
+  return (
+    <MapLibreMap
+      ref={mapRef}
+      mapStyle={mapStyle}
+      // A SurfaceView ignores the rounded corners of the card that holds a static map.
+      androidView={gestures === 'none' ? 'texture' : 'surface'}
+      attribution={false}
+      logo={false}
+      compass={false}
+      dragPan={gestures !== 'none'}
+      touchZoom={gestures !== 'none'}
+      doubleTapZoom={gestures !== 'none'}
+      touchRotate={gestures === 'all'}
+      touchPitch={gestures === 'all'}
+      onPress={({ nativeEvent }) => void handlePress(nativeEvent)}
+      onRegionDidChange={({ nativeEvent: { center, zoom, bearing, pitch, userInteraction } }) =>
+        onCameraChange({ center, zoom, bearing, pitch }, userInteraction)
+      }
+      onDidFinishLoadingStyle={() => setIsReady(true)}
+      onDidFailLoadingMap={() => onLoadError('style')}
+    >
+      <Camera ref={cameraRef} initialViewState={initialTarget.camera} maxZoom={MAX_MAP_ZOOM} />
+      {overlays.map((overlay) => (
+        <Overlay key={overlay.id} overlay={overlay} />
+      ))}
+    </MapLibreMap>
+  );
+}
+
+// Memoized, because GeoJSONSource serializes its data on every render.
+const Overlay = memo(function Overlay({ overlay }: { overlay: MapOverlay }): ReactNode {
+  const { id, slot, source } = overlay;
+  const layers = overlay.layers.map((layer) => <Layer key={layer.id} {...layer} beforeId={slot} />);
+  if (!source) return layers;
+  if (source.type === 'geojson')
+    return (
+      <GeoJSONSource id={id} data={source.data}>
+        {layers}
+      </GeoJSONSource>
+    );
+  return (
+    <RasterSource id={id} tiles={source.tiles} tileSize={source.tileSize} maxzoom={source.maxzoom}>
+      {layers}
+    </RasterSource>
+  );
+});

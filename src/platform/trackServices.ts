@@ -1,0 +1,5 @@
+import type { TrackServices, CoreServices } from '@/shared/services';
+
+export function createTrackServices(_core: CoreServices): TrackServices {
+  return {};
+}

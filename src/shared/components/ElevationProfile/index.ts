@@ -1,0 +1,2 @@
+export * from './ElevationProfile';
+export { interpolateElevation } from './profileGeometry';

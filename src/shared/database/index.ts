@@ -1,0 +1,3 @@
+export * from './database.service';
+export * from './keyValue.repository';
+export { MIGRATIONS } from './migrations';

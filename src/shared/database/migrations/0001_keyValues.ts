@@ -1,0 +1,3 @@
+export const createKeyValueTable = `
+  CREATE TABLE key_values (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
+`;

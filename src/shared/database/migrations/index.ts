@@ -1,0 +1,6 @@
+import { createKeyValueTable } from './0001_keyValues';
+import { createTrackTables } from './0002_tracks';
+import { createAccountTables } from './0003_accounts';
+
+/** `PRAGMA user_version` counts the applied entries. Append only; never edit a released entry. */
+export const MIGRATIONS = [createKeyValueTable, createTrackTables, createAccountTables];

@@ -1,0 +1,25 @@
+/** Longitude and latitude in degrees. */
+export type LonLat = [lon: number, lat: number];
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+export const CONTIGUOUS_US_BOUNDS: Bounds = [-125, 24.5, -66.9, 49.4];
+export const EARTH_RADIUS_M = 6_371_008.8;
+/** The width of the world in Web Mercator (EPSG:3857) meters. */
+export const WORLD_WIDTH_M = 40_075_016.686;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+const MERCATOR_RADIUS_M = WORLD_WIDTH_M / (2 * Math.PI);
+
+export function projectToMercator([lon, lat]: LonLat): [x: number, y: number] {
+  return [
+    MERCATOR_RADIUS_M * lon * RADIANS_PER_DEGREE,
+    MERCATOR_RADIUS_M * Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)),
+  ];
+}
+
+export function unprojectFromMercator(x: number, y: number): LonLat {
+  return [
+    x / MERCATOR_RADIUS_M / RADIANS_PER_DEGREE,
+    Math.atan(Math.sinh(y / MERCATOR_RADIUS_M)) / RADIANS_PER_DEGREE,
+  ];
+}

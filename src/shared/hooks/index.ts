@@ -1,0 +1,5 @@
+export * from './useAndroidBackButton';
+export * from './useCurrentTime';
+export * from './useDebouncedValue';
+export * from './useLayoutSize';
+export * from './useOpenUrl';

@@ -1,0 +1,2 @@
+/** Native capabilities for sign-in and users' content. */
+export type AccountServices = object;

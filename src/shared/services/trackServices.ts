@@ -1,0 +1,2 @@
+/** Native capabilities for recording, importing and sending tracks. */
+export type TrackServices = object;

@@ -1,0 +1,39 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { loadAsync as loadFonts } from 'expo-font';
+
+import { loadHomeCamera } from '@/features/map';
+import { startQueryRefresh } from '@/shared/api';
+import { startUserLocationWatch } from '@/shared/location/userLocationStore';
+import { startConnectionMonitor } from '@/shared/network/connectionStore';
+import { loadPreferences } from '@/shared/preferences/preferencesStore';
+import type { Services, Unsubscribe } from '@/shared/services';
+
+import { startAccountFeatures } from './startAccountFeatures';
+import { startTrackFeatures } from './startTrackFeatures';
+
+/** Loads what the first screen needs and starts background work. It never waits for the network. */
+export async function startApp(services: Services): Promise<Unsubscribe> {
+  await Promise.all([
+    loadFonts({
+      Inter_400Regular,
+      Inter_500Medium,
+      Inter_600SemiBold,
+      Inter_700Bold,
+      ...MaterialCommunityIcons.font,
+    }),
+    loadPreferences(services),
+    loadHomeCamera(services),
+  ]);
+  const stopCallbacks = [
+    await startConnectionMonitor(services),
+    await startUserLocationWatch(services),
+    startQueryRefresh(services),
+    ...(await startTrackFeatures(services)),
+    ...(await startAccountFeatures(services)),
+  ];
+  return () => stopCallbacks.forEach((stop) => stop());
+}

@@ -1,0 +1,5 @@
+import type { AccountServices, CoreServices } from '@/shared/services';
+
+export function createFakeAccountServices(_core: CoreServices) {
+  return {} satisfies AccountServices;
+}
