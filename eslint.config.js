@@ -61,7 +61,7 @@ module.exports = defineConfig([
       ],
       // tsc checks these, and the rules would parse every imported package.
       'import/namespace': 'off',
-'import/no-unresolved': 'off',
+      'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

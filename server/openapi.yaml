@@ -20,6 +20,22 @@ paths:
                 items:
                   $ref: '#/components/schemas/DataSource'
           description: ''
+  /api/v1/map-config/:
+    get:
+      operationId: getMapConfig
+      description: Return the map's credit line, and where to center it without a
+        GPS position.
+      tags:
+      - map-config
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MapConfig'
+          description: ''
   /api/v1/place-count/:
     get:
       operationId: countPlaces
@@ -342,6 +358,18 @@ components:
       required:
       - name
       - status
+    ApproximateLocation:
+      type: object
+      properties:
+        lon:
+          type: number
+          format: double
+        lat:
+          type: number
+          format: double
+      required:
+      - lat
+      - lon
     Campground:
       type: object
       properties:
@@ -711,6 +739,18 @@ components:
       - offsetM
       - sourceName
       - sourceUrl
+    MapConfig:
+      type: object
+      properties:
+        credit:
+          type: string
+        approximateLocation:
+          allOf:
+          - $ref: '#/components/schemas/ApproximateLocation'
+          nullable: true
+      required:
+      - approximateLocation
+      - credit
     MatchCount:
       type: object
       properties:

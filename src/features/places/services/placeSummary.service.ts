@@ -2,7 +2,19 @@ import type { Place, PlaceSummary } from '../types';
 
 /** Returns the card form of a full place. */
 export function summarizePlace(place: Place): PlaceSummary {
-  const { id, kind, name, areaName, stateCode, photoUrl, photoCredit, lon, lat, trail } = place;
+  const {
+    id,
+    kind,
+    name,
+    areaName,
+    stateCode,
+    photoUrl,
+    photoCredit,
+    lon,
+    lat,
+    trail,
+    campground,
+  } = place;
   return {
     id,
     kind,
@@ -21,8 +33,8 @@ export function summarizePlace(place: Place): PlaceSummary {
     difficulty: trail?.difficulty ?? null,
     dogsAllowed: trail?.dogsAllowed ?? null,
     accessible: trail?.accessible ?? null,
-    campgroundType: null,
-    priceUsd: null,
-    siteCount: null,
+    campgroundType: campground?.type ?? null,
+    priceUsd: campground?.priceUsd ?? null,
+    siteCount: campground?.siteCount ?? null,
   };
 }

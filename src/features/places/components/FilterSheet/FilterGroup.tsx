@@ -32,7 +32,7 @@ export function FilterGroup({ icon, title, valueLabel, children }: FilterGroupPr
 }
 
 /** Puts two chips in a row where they fit. */
-export const HALF_WIDTH_CHIP_STYLE = { flexGrow: 1, minWidth: '45%' } as const;
+export const HALF_WIDTH_CHIP_STYLE = { flexGrow: 1, minWidth: '48%' } as const;
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, paddingBottom: spacing.xs },
