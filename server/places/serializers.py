@@ -11,7 +11,6 @@ from places.models import (
     CampgroundType,
     Campsite,
     CampsiteKind,
-    DataSource,
     Difficulty,
     FactSource,
     Hookup,
@@ -140,7 +139,7 @@ class LongTrailSerializer(serializers.Serializer[Place]):
         return instance if instance.kind == PlaceKind.LONG_TRAIL else None
 
 
-class DataSourceSerializer(serializers.Serializer[DataSource]):
+class DataSourceSerializer(serializers.Serializer[Any]):
     key = serializers.CharField()
     name = serializers.CharField()
     url = serializers.CharField()
