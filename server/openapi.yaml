@@ -20,6 +20,79 @@ paths:
                 items:
                   $ref: '#/components/schemas/DataSource'
           description: ''
+  /api/v1/hazards/:
+    get:
+      operationId: listHazardAreas
+      description: Return one feed's areas within a box; none while the feed has failed
+        or is stale.
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          example: -119.6,37.7,-119.5,37.8
+        required: true
+      - in: query
+        name: feed
+        schema:
+          enum:
+          - wildfire
+          - weather
+          type: string
+          x-spec-enum-id: 45a2de1f1d33a448
+          minLength: 1
+        required: true
+      - in: query
+        name: zoom
+        schema:
+          type: integer
+          maximum: 22
+          minimum: 0
+        required: true
+      tags:
+      - hazards
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HazardOverlay'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/hazards/{hazard_id}/:
+    get:
+      operationId: getHazard
+      description: Return the details of one area.
+      parameters:
+      - in: path
+        name: hazard_id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - hazards
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hazard'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/v1/map-config/:
     get:
       operationId: getMapConfig
@@ -35,6 +108,124 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MapConfig'
+          description: ''
+  /api/v1/offline/estimate/:
+    get:
+      operationId: estimateRegion
+      description: Estimate the download size of a box.
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          example: -119.6,37.7,-119.5,37.8
+        required: true
+      tags:
+      - offline
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegionEstimate'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/offline/manifest/:
+    get:
+      operationId: getRegionManifest
+      description: List the places that a download of a box includes.
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          example: -119.6,37.7,-119.5,37.8
+        required: true
+      tags:
+      - offline
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegionManifest'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/offline/place-index/:
+    get:
+      operationId: listIndexChanges
+      description: Return one page of changes to the offline search index; without
+        a cursor, all of it.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - offline
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IndexChanges'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/offline/places/:
+    get:
+      operationId: listPlaceBundles
+      description: Return the page, hazards and pictures of each place.
+      parameters:
+      - in: query
+        name: id
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[-a-zA-Z0-9_]+$
+          maxItems: 20
+          minItems: 1
+        required: true
+      tags:
+      - offline
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PlaceBundle'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
           description: ''
   /api/v1/place-count/:
     get:
@@ -314,6 +505,77 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /api/v1/places/{place_id}/forecast/:
+    get:
+      operationId: getPlaceForecast
+      description: Return the forecast at a place's trailhead or entrance.
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - places
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Forecast'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/places/{place_id}/hazards/:
+    get:
+      operationId: getPlaceHazards
+      description: Return the fires within 10 miles, weather alerts and park closures
+        of a place.
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - places
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HazardReport'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/radar/:
+    get:
+      operationId: getRadarLoop
+      description: Return recent radar frames, oldest first; none while the feed has
+        failed or is stale.
+      tags:
+      - radar
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RadarLoop'
+          description: ''
 components:
   schemas:
     AgencyPhoto:
@@ -577,6 +839,98 @@ components:
       - method
       - sourceName
       - sourceUrl
+    FeedStatus:
+      type: object
+      properties:
+        name:
+          enum:
+          - wildfire
+          - weather
+          - radar
+          - park_notices
+          type: string
+          x-spec-enum-id: 8fcee3b502547f5c
+        sourceName:
+          type: string
+        checkedAt:
+          type: string
+          format: date-time
+          nullable: true
+        currentUntil:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null if the last check failed.
+      required:
+      - checkedAt
+      - currentUntil
+      - name
+      - sourceName
+    Finding:
+      type: object
+      properties:
+        hazard:
+          $ref: '#/components/schemas/Hazard'
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        routeDistanceM:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - distanceM
+      - hazard
+      - routeDistanceM
+    Forecast:
+      type: object
+      properties:
+        sourceName:
+          type: string
+        url:
+          type: string
+        issuedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null if unavailable.
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastPeriod'
+      required:
+      - issuedAt
+      - periods
+      - sourceName
+      - url
+    ForecastPeriod:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The local date at the place.
+        endsAt:
+          type: string
+          format: date-time
+        isDaytime:
+          type: boolean
+        temperatureF:
+          type: integer
+          nullable: true
+        precipitationPercent:
+          type: integer
+          nullable: true
+        summary:
+          type: string
+      required:
+      - date
+      - endsAt
+      - isDaytime
+      - precipitationPercent
+      - summary
+      - temperatureF
     Geometry:
       oneOf:
       - type: object
@@ -660,6 +1014,110 @@ components:
                   type: array
                   items:
                     type: number
+    Hazard:
+      type: object
+      properties:
+        feedName:
+          enum:
+          - wildfire
+          - weather
+          - radar
+          - park_notices
+          type: string
+          x-spec-enum-id: 8fcee3b502547f5c
+        kind:
+          enum:
+          - wildfire
+          - weather
+          - prescribed_burn
+          - park_notice
+          type: string
+          x-spec-enum-id: b7b7c939b18bef6c
+        title:
+          type: string
+        description:
+          type: string
+        url:
+          type: string
+        areaAcres:
+          type: number
+          format: double
+          nullable: true
+        percentContained:
+          type: number
+          format: double
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        startsAt:
+          type: string
+          format: date-time
+          nullable: true
+        endsAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - areaAcres
+      - description
+      - endsAt
+      - feedName
+      - kind
+      - percentContained
+      - startsAt
+      - title
+      - updatedAt
+      - url
+    HazardArea:
+      type: object
+      properties:
+        id:
+          type: integer
+        kind:
+          enum:
+          - wildfire
+          - weather
+          - prescribed_burn
+          - park_notice
+          type: string
+          x-spec-enum-id: b7b7c939b18bef6c
+        title:
+          type: string
+        geometry:
+          $ref: '#/components/schemas/Geometry'
+      required:
+      - geometry
+      - id
+      - kind
+      - title
+    HazardOverlay:
+      type: object
+      properties:
+        feed:
+          $ref: '#/components/schemas/FeedStatus'
+        areas:
+          type: array
+          items:
+            $ref: '#/components/schemas/HazardArea'
+      required:
+      - areas
+      - feed
+    HazardReport:
+      type: object
+      properties:
+        findings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Finding'
+        feeds:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedStatus'
+      required:
+      - feeds
+      - findings
     HeroPicture:
       type: object
       properties:
@@ -678,6 +1136,134 @@ components:
       - height
       - projection
       - width
+    IndexChanges:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/IndexEntry'
+        removedIds:
+          type: array
+          items:
+            type: string
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - cursor
+      - entries
+      - hasMore
+      - removedIds
+    IndexEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          enum:
+          - trail
+          - campground
+          - park
+          - longtrail
+          type: string
+          x-spec-enum-id: 621ec1d476e0cb33
+        name:
+          type: string
+        areaName:
+          type: string
+        stateCode:
+          type: string
+        photoUrl:
+          type: string
+        photoCredit:
+          type: string
+        lon:
+          type: number
+          format: double
+        lat:
+          type: number
+          format: double
+        routeType:
+          enum:
+          - out_and_back
+          - loop
+          - one_way
+          - null
+          type: string
+          x-spec-enum-id: b67e54682d80ce82
+          nullable: true
+        trailheadName:
+          type: string
+          nullable: true
+        lengthM:
+          type: number
+          format: double
+          nullable: true
+        gainM:
+          type: number
+          format: double
+          nullable: true
+        estMinutes:
+          type: integer
+          nullable: true
+        difficulty:
+          enum:
+          - easy
+          - moderate
+          - hard
+          - strenuous
+          - null
+          type: string
+          x-spec-enum-id: 29197997b0a92d81
+          nullable: true
+        dogsAllowed:
+          type: boolean
+          nullable: true
+        accessible:
+          type: boolean
+          nullable: true
+        campgroundType:
+          enum:
+          - reservable
+          - first_come
+          - dispersed
+          - null
+          type: string
+          x-spec-enum-id: d97110209c463257
+          nullable: true
+        priceUsd:
+          type: number
+          format: double
+          nullable: true
+        siteCount:
+          type: integer
+          nullable: true
+        searchText:
+          type: string
+      required:
+      - accessible
+      - areaName
+      - campgroundType
+      - difficulty
+      - dogsAllowed
+      - estMinutes
+      - gainM
+      - id
+      - kind
+      - lat
+      - lengthM
+      - lon
+      - name
+      - photoCredit
+      - photoUrl
+      - priceUsd
+      - routeType
+      - searchText
+      - siteCount
+      - stateCode
+      - trailheadName
     LongTrail:
       type: object
       properties:
@@ -903,6 +1489,29 @@ components:
       - stateCode
       - trail
       - updatedAt
+    PlaceBundle:
+      type: object
+      properties:
+        place:
+          $ref: '#/components/schemas/Place'
+        indexEntry:
+          allOf:
+          - $ref: '#/components/schemas/IndexEntry'
+          nullable: true
+        hazards:
+          $ref: '#/components/schemas/HazardReport'
+        heroPicture:
+          type: string
+          description: Base64 WebP; empty if there is none.
+        squarePicture:
+          type: string
+          description: Base64 WebP; empty if there is none.
+      required:
+      - hazards
+      - heroPicture
+      - indexEntry
+      - place
+      - squarePicture
     PlaceSummary:
       type: object
       properties:
@@ -1034,6 +1643,62 @@ components:
       - scaleElevation
       - scaleX
       - scaleY
+    RadarFrame:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+        tilePath:
+          type: string
+      required:
+      - tilePath
+      - time
+    RadarLoop:
+      type: object
+      properties:
+        feed:
+          $ref: '#/components/schemas/FeedStatus'
+        maxZoom:
+          type: integer
+        frames:
+          type: array
+          items:
+            $ref: '#/components/schemas/RadarFrame'
+      required:
+      - feed
+      - frames
+      - maxZoom
+    RegionEstimate:
+      type: object
+      properties:
+        name:
+          type: string
+        tileBytesByZoom:
+          type: array
+          items:
+            type: integer
+        sharedBytes:
+          type: integer
+        placeCount:
+          type: integer
+        placeBytes:
+          type: integer
+      required:
+      - name
+      - placeBytes
+      - placeCount
+      - sharedBytes
+      - tileBytesByZoom
+    RegionManifest:
+      type: object
+      properties:
+        placeIds:
+          type: array
+          items:
+            type: string
+      required:
+      - placeIds
     SearchPage:
       type: object
       properties:
@@ -1047,6 +1712,18 @@ components:
         correctedQuery:
           type: string
           nullable: true
+        hazardKinds:
+          type: object
+          additionalProperties:
+            enum:
+            - wildfire
+            - weather
+            - prescribed_burn
+            - park_notice
+            type: string
+            x-spec-enum-id: b7b7c939b18bef6c
+          description: The most urgent hazard over each result that has one, by place
+            id.
       required:
       - correctedQuery
       - nextCursor

@@ -1,5 +1,7 @@
 """Conversions between GeoDjango, which stores geometry, and Shapely, which computes with it."""
 
+import math
+
 import shapely
 from django.contrib.gis.geos import GEOSGeometry
 from pyproj import Transformer
@@ -37,3 +39,11 @@ def parse_bounds(text: str) -> Bounds:
             f"bbox must have -180 <= west < east <= 180 and -85 <= south < north <= 85, got {text}"
         )
     return west, south, east, north
+
+
+def expand_bounds(bounds: Bounds, margin_m: float) -> Bounds:
+    """Widen EPSG:4326 `bounds` by at least `margin_m` on each side."""
+    west, south, east, north = bounds
+    lat_margin = math.degrees(margin_m / EARTH_RADIUS_M)
+    lon_margin = lat_margin / math.cos(math.radians(max(abs(south), abs(north))))
+    return west - lon_margin, south - lat_margin, east + lon_margin, north + lat_margin

@@ -9,7 +9,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from shapely.geometry import mapping
 
-from common.geometry import convert_to_shapely
+from common.geometry import Bounds, convert_to_shapely, parse_bounds
 
 COORDINATE_DECIMAL_COUNT = 5  # About 1 m.
 POSITION_DEPTH_BY_GEOMETRY_TYPE = {
@@ -73,6 +73,17 @@ class LatitudeField(FiniteFloatField):
 class LongitudeField(FiniteFloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-180, max_value=180, **kwargs)
+
+
+@extend_schema_field({"type": "string", "example": "-119.6,37.7,-119.5,37.8"})
+class BoundsField(serializers.Field[Bounds, str, str, Any]):
+    """Reads "west,south,east,north" in degrees."""
+
+    def to_internal_value(self, data: str) -> Bounds:
+        try:
+            return parse_bounds(data)
+        except ValueError as error:
+            raise serializers.ValidationError(str(error)) from error
 
 
 def validate_input(serializer_class: type[serializers.Serializer[Any]], data: Any) -> Any:

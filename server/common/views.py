@@ -1,10 +1,13 @@
 from django.db import DatabaseError, connection
 from django.http import HttpRequest, JsonResponse
+from django.utils.decorators import method_decorator
 from django.views.decorators.cache import never_cache
+from django.views.decorators.gzip import gzip_page
 from rest_framework.permissions import AllowAny
 from rest_framework.views import APIView
 
 
+@method_decorator(gzip_page, name="dispatch")
 class PublicAPIView(APIView):
     """An endpoint whose response is the same for guests and signed-in users."""
 

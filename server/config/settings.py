@@ -33,7 +33,9 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "procrastinate.contrib.django",
     "rest_framework",
+    "hazards",
     "importers",
+    "offline",
     "places",
     "search",
     "tiles",
@@ -112,6 +114,8 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "common.errors.handle_api_exception",
     "COERCE_DECIMAL_TO_STRING": False,
+    # Escaped output can carry a lone surrogate that an error message echoes; UTF-8 cannot.
+    "UNICODE_JSON": False,
     "NUM_PROXIES": PROXY_COUNT,
 }
 SPECTACULAR_SETTINGS = {
@@ -167,3 +171,5 @@ RIDB_API_KEY: str = env.str("RIDB_API_KEY", default="")
 OPENSTREETMAP_EXTRACT: str = env.str("OPENSTREETMAP_EXTRACT", default="")
 # When set, a request for https://HOST/PATH is sent to UPSTREAM_MIRROR_URL/HOST/PATH.
 UPSTREAM_MIRROR_URL: str = env.str("UPSTREAM_MIRROR_URL", default="")
+# Replaces the agencies' names on live feeds, for a mirror whose data is not theirs.
+FEED_CREDIT: str = env.str("FEED_CREDIT", default="")

@@ -8,11 +8,11 @@ from django.contrib.gis.db.models.functions import AsWKB
 from django.contrib.gis.geos import Point
 from django.db import connection, transaction
 from django.db.models import F
-from django.utils import timezone
+from django.db.models.functions import Now
 
 from common.geometry import TO_WEB_MERCATOR, WEB_MERCATOR_SRID, WORLD_WIDTH_M
 from places.models import Place, PlaceKind, RouteType
-from search.models import ALL_PINS_ZOOM, PlaceSummary
+from search.models import ALL_PINS_ZOOM, PlaceSummary, RemovedSummary
 from search.sphere import compute_unit_vector
 from search.text import build_acronym, build_search_text
 
@@ -44,8 +44,18 @@ def index_places(place_ids: Iterable[str]) -> None:
         index_batch(all_ids[start_index : start_index + BATCH_SIZE])
 
 
+def replace_removed_summaries(place_ids: list[str]) -> None:
+    """Replace the summaries of removed places with tombstones, and clear those of restored ones."""
+    RemovedSummary.objects.filter(place_id__in=place_ids, place__removed_at=None).delete()
+    summaries = PlaceSummary.objects.filter(place_id__in=place_ids, place__removed_at__isnull=False)
+    RemovedSummary.objects.bulk_create(
+        RemovedSummary(place_id=place_id) for place_id in summaries.values_list("pk", flat=True)
+    )
+    summaries.delete()
+
+
 def index_batch(place_ids: list[str]) -> None:
-    PlaceSummary.objects.filter(place_id__in=place_ids, place__removed_at__isnull=False).delete()
+    replace_removed_summaries(place_ids)
     stored_summaries = PlaceSummary.objects.only(*COMPARED_COLUMNS).in_bulk(place_ids)
     rows = Place.objects.filter(id__in=place_ids, removed_at=None).values(
         "id", *PLACE_COLUMNS, geometry_wkb=AsWKB("geometry"), **RELATED_COLUMNS
@@ -84,7 +94,7 @@ def build_summary(row: dict[str, Any]) -> PlaceSummary:
         z=z,
         pin=compute_pin_position(row),
         pin_priority=compute_pin_priority(row),
-        indexed_at=timezone.now(),
+        indexed_at=Now(),
         **{column: row[column] for column in COPIED_COLUMNS},
     )
 

@@ -2,6 +2,7 @@ from django.contrib.gis.db import models
 from django.contrib.postgres.indexes import GinIndex, GistIndex
 from django.contrib.postgres.search import SearchVector, SearchVectorField
 from django.db.models import Q
+from django.db.models.functions import Now
 
 from common.geometry import WEB_MERCATOR_SRID
 from places.models import CampgroundType, Difficulty, Place, PlaceKind, RouteType
@@ -79,6 +80,16 @@ class PlaceSummary(models.Model):
 
     def __str__(self) -> str:
         return self.name
+
+
+class RemovedSummary(models.Model):
+    """A tombstone, from which phones learn to drop a place from their index."""
+
+    place = models.OneToOneField(Place, models.CASCADE, primary_key=True, related_name="+")
+    removed_at = models.DateTimeField(db_default=Now(), db_index=True)
+
+    def __str__(self) -> str:
+        return self.place_id
 
 
 class SearchWord(models.Model):

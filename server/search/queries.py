@@ -9,6 +9,7 @@ from django.contrib.postgres.search import SearchQuery
 from django.db.models import F, Q, QuerySet
 
 from common.geometry import WGS84_SRID
+from hazards.badges import get_badge_kinds
 from search.models import PlaceSummary
 from search.spelling import correct_token
 from search.sphere import compute_unit_vector, convert_to_squared_chord
@@ -65,6 +66,7 @@ class SearchPage:
     results: list[dict[str, Any]]
     next_cursor: Cursor | None
     corrected_query: str | None
+    hazard_kinds: dict[str, str]
 
 
 def find_page(criteria: SearchCriteria) -> SearchPage:
@@ -77,7 +79,9 @@ def find_page(criteria: SearchCriteria) -> SearchPage:
     if len(rows) > PAGE_SIZE:
         last_row = rows[PAGE_SIZE - 1]
         next_cursor = Cursor(last_row["squared_chord"], last_row["place_id"])
-    return SearchPage(rows[:PAGE_SIZE], next_cursor, corrected_query)
+    results = rows[:PAGE_SIZE]
+    hazard_kinds = get_badge_kinds([row["place_id"] for row in results])
+    return SearchPage(results, next_cursor, corrected_query, hazard_kinds)
 
 
 def count_matches(criteria: SearchCriteria) -> int:

@@ -1,5 +1,3 @@
-from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -11,7 +9,6 @@ from search.serializers.criteria import SearchCriteriaSerializer
 from search.serializers.results import MatchCountSerializer, SearchPageSerializer
 
 
-@method_decorator(gzip_page, name="dispatch")
 class SearchView(PublicAPIView):
     @extend_schema(
         operation_id="listPlaces",

@@ -1,14 +1,12 @@
 """Map resources. None sends must-revalidate, which makes an expired copy unusable offline."""
 
+import mimetypes
 from pathlib import Path
 
 from django.conf import settings
 from django.http import Http404, HttpRequest, HttpResponse
-from django.http.response import HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.utils.cache import patch_cache_control
-from django.views import static
-from django.views.decorators.cache import cache_control
 from django.views.decorators.gzip import gzip_page
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
@@ -74,9 +72,12 @@ def serve_glyphs(request: HttpRequest, font_name: str, glyph_range: str) -> Http
 
 @require_safe
 @gzip_page
-@cache_control(public=True, max_age=DAY_S)
-def serve_asset(request: HttpRequest, path: str) -> HttpResponseBase:
-    return static.serve(request, path, document_root=str(ASSET_DIRECTORY))
+def serve_asset(request: HttpRequest, path: str) -> HttpResponse:
+    asset_path = ASSET_DIRECTORY / path
+    if not asset_path.is_file():
+        raise Http404
+    content_type, _ = mimetypes.guess_type(path)
+    return create_content_response(asset_path.read_bytes(), str(content_type), DAY_S)
 
 
 class MapConfigView(PublicAPIView):

@@ -4,6 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from hazards.models import HazardKind
 from places.models import CampgroundType, Difficulty, PlaceKind, RouteType
 from search.queries import SearchPage
 from search.serializers.criteria import CursorField
@@ -38,6 +39,12 @@ class SearchPageSerializer(serializers.Serializer[SearchPage]):
     results = PlaceSummarySerializer(many=True)
     nextCursor = CursorField(source="next_cursor", allow_null=True)
     correctedQuery = serializers.CharField(source="corrected_query", allow_null=True)
+    hazardKinds = serializers.DictField(
+        child=serializers.ChoiceField(HazardKind.choices),
+        source="hazard_kinds",
+        required=False,
+        help_text="The most urgent hazard over each result that has one, by place id.",
+    )
 
 
 class MatchCountSerializer(serializers.Serializer[Any]):
