@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createDatabase, MIGRATIONS } from '@/shared/database';
+import { PLACE_INDEX_MIGRATIONS } from '@/shared/placeIndex';
 import type {
   ConnectionType,
   CoreServices,
@@ -8,8 +9,10 @@ import type {
   LocationFix,
   LocationPermission,
   MapRendererProps,
+  TerrainRendererProps,
 } from '@/shared/services';
 
+import { createFakeOfflinePacks } from './fakeOfflinePacks';
 import { openNodeSqliteConnection } from './nodeSqliteConnection';
 
 function createFakeLocation() {
@@ -69,6 +72,7 @@ function createFakeFiles(): FileStore & {
         .filter((key) => key.startsWith(`${path}/`))
         .forEach((key) => contents.delete(key)),
     resolveUri: async (path) => `file:///${path}`,
+    getDirectoryUrl: (path) => `file:///${path}`,
     getDiskSpace: async () => diskSpace,
   };
 }
@@ -82,6 +86,7 @@ export function createFakeCoreServices() {
   return {
     serverUrl: 'https://tarnway.test',
     database: createDatabase(openNodeSqliteConnection, MIGRATIONS),
+    placeIndex: createDatabase(openNodeSqliteConnection, PLACE_INDEX_MIGRATIONS),
     files: createFakeFiles(),
     location: createFakeLocation(),
     network: createFakeNetwork(),
@@ -90,5 +95,7 @@ export function createFakeCoreServices() {
       shareFile: jest.fn().mockResolvedValue(undefined),
     },
     MapRenderer: FakeMapRenderer,
+    TerrainRenderer: (props: TerrainRendererProps) => <View testID="terrain-map" {...props} />,
+    offlinePacks: createFakeOfflinePacks(),
   } satisfies CoreServices;
 }

@@ -1,8 +1,11 @@
 import type { Map as GlMap } from 'maplibre-gl';
 import type { ReactNode } from 'react';
 
+import { TerrainView } from '@/platform/map/TerrainView';
 import { WebGlMapRenderer } from '@/platform/map/WebGlMapRenderer';
-import type { MapRendererProps } from '@/shared/services';
+import type { MapRendererProps, TerrainRendererProps } from '@/shared/services';
+
+import { routeMapRequest } from './mapRequests';
 
 declare global {
   interface Window {
@@ -12,7 +15,7 @@ declare global {
 }
 window.previewMaps = new Set();
 
-export function registerPreviewMap(map: GlMap): void {
+function registerPreviewMap(map: GlMap): void {
   window.previewMaps.add(map);
   map.on('remove', () => window.previewMaps.delete(map));
 }
@@ -22,8 +25,13 @@ export function PreviewMapRenderer(props: MapRendererProps): ReactNode {
   return (
     <WebGlMapRenderer
       {...props}
-      mapOptions={{ fadeDuration: 0 }}
+      mapOptions={{ fadeDuration: 0, transformRequest: routeMapRequest }}
       onMapCreate={registerPreviewMap}
     />
   );
+}
+
+/** The phone's 3D view, without the web view around it. */
+export function PreviewTerrainRenderer(props: TerrainRendererProps): ReactNode {
+  return <TerrainView {...props} onMapCreate={registerPreviewMap} />;
 }

@@ -4,6 +4,7 @@ import type { FileStore, StoredPath } from '@/shared/services';
 
 import { deviceStore } from './deviceStore';
 
+export const STORED_FILE_ORIGIN = 'stored://files';
 const SIMULATED_DISK_BYTES = 64e9;
 const store = createStore('files', 'files');
 
@@ -27,6 +28,7 @@ export const browserFileStore: FileStore = {
     );
   },
   resolveUri: async (path) => URL.createObjectURL(await readBlob(path)),
+  getDirectoryUrl: (path) => `${STORED_FILE_ORIGIN}/${path}`,
   getDiskSpace: async () => ({
     freeBytes: deviceStore.getState().freeDiskBytes,
     totalBytes: SIMULATED_DISK_BYTES,

@@ -3,13 +3,15 @@ import { AxiosError } from 'axios';
 import { getApiClient } from '@/shared/api';
 import { createDatabase, MIGRATIONS } from '@/shared/database';
 import { getUserLocationStore } from '@/shared/location/userLocationStore';
+import { PLACE_INDEX_FILE_NAME, PLACE_INDEX_MIGRATIONS } from '@/shared/placeIndex';
 import type { CoreServices, Services } from '@/shared/services';
 
 import { createPreviewAccountServices } from './accountServices';
 import { browserFileStore } from './browserFileStore';
+import { browserOfflinePacks } from './browserOfflinePacks';
 import { deviceStore } from './deviceStore';
 import { getLocalUrl } from './previewConfig';
-import { PreviewMapRenderer } from './PreviewMapRenderer';
+import { PreviewMapRenderer, PreviewTerrainRenderer } from './PreviewMapRenderer';
 import { simulatedLocation } from './simulatedLocation';
 import { createPreviewTrackServices } from './trackServices';
 import { openWasmSqliteConnection } from './wasmSqliteConnection';
@@ -18,6 +20,10 @@ export function createPreviewServices(): Services {
   const core: CoreServices = {
     serverUrl: getLocalUrl('api'),
     database: createDatabase(() => openWasmSqliteConnection('tarnway.db'), MIGRATIONS),
+    placeIndex: createDatabase(
+      () => openWasmSqliteConnection(PLACE_INDEX_FILE_NAME),
+      PLACE_INDEX_MIGRATIONS,
+    ),
     files: browserFileStore,
     location: simulatedLocation,
     network: {
@@ -35,6 +41,8 @@ export function createPreviewServices(): Services {
       },
     },
     MapRenderer: PreviewMapRenderer,
+    TerrainRenderer: PreviewTerrainRenderer,
+    offlinePacks: browserOfflinePacks,
   };
   const services = {
     ...core,
@@ -43,7 +51,8 @@ export function createPreviewServices(): Services {
   };
 
   getApiClient(services).interceptors.request.use((config) => {
-    if (deviceStore.getState().connectionType === 'none')
+    const { connectionType, isMapProviderFailing } = deviceStore.getState();
+    if (connectionType === 'none' || (isMapProviderFailing && config.url?.includes('/map/')))
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     return config;
   });

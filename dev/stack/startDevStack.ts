@@ -28,7 +28,7 @@ Tarnway is starting on ${stack.dataset === 'real' ? 'agency data' : 'the demo pa
 runServers(stack, {
   // All interfaces, so that a phone on the same network reaches the API.
   api: `python server/manage.py runserver 0.0.0.0:${ports.api}`,
-  seed: 'python -m dev.seed load',
+  seed: 'python -m dev.seed load && python server/manage.py poll_hazards',
   phone: `expo start --dev-client --port ${ports.metro}`,
   preview: `expo start dev/preview --port ${ports.preview}`,
 });

@@ -1,4 +1,5 @@
 // Builds the map resources and icons that the server serves and the app bundles.
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { buildAppIconFiles } from './appIcons.mjs';
@@ -17,6 +18,18 @@ const mapFiles = new Map<string, Uint8Array>([
 ]);
 for (const [name, content] of mapFiles)
   writeOutputFile(`${SERVER_ASSET_DIRECTORY}/${name}`, content);
+
+const base64ByName = Object.fromEntries(
+  [...mapFiles].map(([name, content]) => [name, Buffer.from(content).toString('base64')]),
+);
+const version = createHash('sha256')
+  .update(JSON.stringify(base64ByName))
+  .digest('hex')
+  .slice(0, 12);
+writeOutputFile(
+  `${APP_ASSET_DIRECTORY}/bundled-map.json`,
+  JSON.stringify({ version, files: base64ByName }),
+);
 
 for (const colorScheme of ['light', 'dark'] as const) {
   // The server replaces {serverUrl} with the address that the client used.

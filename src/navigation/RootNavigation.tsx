@@ -12,6 +12,7 @@ import { buildNavigationTheme } from '@/shared/design/libraryThemes';
 
 import { AccountListeners, accountScreens, accountTabs } from './accountScreens';
 import { catalogueScreens } from './catalogueScreens';
+import { offlineScreens } from './offlineScreens';
 import { TabBar } from './TabBar';
 import { TrackListeners, trackScreens, trackTabs } from './trackScreens';
 
@@ -39,7 +40,7 @@ const RootStack = createNativeStackNavigator({
       <ConfirmDialogHost />
     </Portal.Host>
   ),
-  screens: { Tabs, ...catalogueScreens, ...trackScreens, ...accountScreens },
+  screens: { Tabs, ...catalogueScreens, ...offlineScreens, ...trackScreens, ...accountScreens },
 });
 
 type RootStackType = typeof RootStack;

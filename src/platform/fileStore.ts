@@ -39,6 +39,7 @@ export const fileStore: FileStore = {
     if (directory.exists) directory.delete();
   },
   resolveUri: async (path) => getFile(path).uri,
+  getDirectoryUrl: (path) => getDirectory(path).uri.replace(/\/$/, ''),
   getDiskSpace: async () => ({
     freeBytes: Paths.availableDiskSpace,
     totalBytes: Paths.totalDiskSpace,

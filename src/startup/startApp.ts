@@ -5,7 +5,8 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync as loadFonts } from 'expo-font';
 
-import { loadHomeCamera } from '@/features/map';
+import { installBundledMap, loadHomeCamera, startPrimaryMapRetry } from '@/features/map';
+import { startDownloads, startPlaceIndexRefresh } from '@/features/offline';
 import { startQueryRefresh } from '@/shared/api';
 import { startUserLocationWatch } from '@/shared/location/userLocationStore';
 import { startConnectionMonitor } from '@/shared/network/connectionStore';
@@ -27,11 +28,16 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
     }),
     loadPreferences(services),
     loadHomeCamera(services),
+    // On a full disk the app must still open; it then has no backup map.
+    installBundledMap(services).catch(() => undefined),
   ]);
   const stopCallbacks = [
     await startConnectionMonitor(services),
     await startUserLocationWatch(services),
     startQueryRefresh(services),
+    startPrimaryMapRetry(services),
+    await startDownloads(services),
+    startPlaceIndexRefresh(services),
     ...(await startTrackFeatures(services)),
     ...(await startAccountFeatures(services)),
   ];

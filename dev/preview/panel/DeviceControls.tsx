@@ -64,6 +64,11 @@ export function DeviceControls(): ReactNode {
           }}
         />
         <DeviceSelect
+          label="Map provider"
+          name="isMapProviderFailing"
+          options={{ Working: false, Failing: true }}
+        />
+        <DeviceSelect
           label="Free storage"
           name="freeDiskBytes"
           options={{ '24 GB': 24e9, '400 MB': 4e8, None: 0 }}

@@ -10,7 +10,8 @@ export { usePlace } from './hooks/usePlace';
 export { usePlaceCount, usePlaceSearch } from './hooks/usePlaceSearch';
 export * from './places.config';
 export { countActiveFilters, toggleOption } from './services/filters.service';
-export { loadPlace } from './services/place.service';
+export { loadPlace, loadPlaceDocument } from './services/place.service';
+export { writePlaceDocuments } from './services/placeDocument.repository';
 export { summarizePlace } from './services/placeSummary.service';
 export {
   findFactSource,

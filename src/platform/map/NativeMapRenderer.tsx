@@ -39,7 +39,11 @@ export function NativeMapRenderer({
 
   useEffect(() => {
     if (isReady && cameraTarget !== initialTarget)
-      cameraRef.current?.easeTo({ ...cameraTarget.camera, duration: cameraTarget.durationMs });
+      cameraRef.current?.easeTo({
+        ...cameraTarget.camera,
+        duration: cameraTarget.durationMs,
+        easing: cameraTarget.easing,
+      });
   }, [isReady, cameraTarget, initialTarget]);
 
   const handleTileFailure = useEffectEvent(() => onLoadError('tile'));

@@ -73,6 +73,8 @@ export function WebGlMapRenderer({
     if ('tile' in event) onLoadError('tile');
   });
 
+  const reportStartFailure = useEffectEvent(() => onLoadError('style'));
+
   const createMap = useEffectEvent((container: HTMLElement) => {
     const map = new GlMap({
       container,
@@ -96,8 +98,13 @@ export function WebGlMapRenderer({
 
   useEffect(() => {
     if (!containerRef.current) return;
-    const map = createMap(containerRef.current);
-    return () => map.remove();
+    try {
+      const map = createMap(containerRef.current);
+      return () => map.remove();
+    } catch {
+      // The constructor throws where WebGL 2 is unavailable.
+      reportStartFailure();
+    }
   }, []);
 
   useEffect(() => {
@@ -106,7 +113,11 @@ export function WebGlMapRenderer({
 
   // Props arrive as new JSON objects in the 3D view, so `sequence` identifies a target.
   const moveCamera = useEffectEvent(() =>
-    loadedMap?.easeTo({ ...cameraTarget.camera, duration: cameraTarget.durationMs }),
+    loadedMap?.easeTo({
+      ...cameraTarget.camera,
+      duration: cameraTarget.durationMs,
+      ...(cameraTarget.easing === 'linear' && { easing: (progress: number) => progress }),
+    }),
   );
   useEffect(() => {
     moveCamera();

@@ -2,6 +2,7 @@ import type { components, operations } from './schema.generated';
 
 export * from './apiClient';
 export * from './errors';
+export * from './localFallback';
 export * from './queryClient';
 
 export type Schemas = components['schemas'];

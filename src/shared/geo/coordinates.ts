@@ -23,3 +23,23 @@ export function unprojectFromMercator(x: number, y: number): LonLat {
     Math.atan(Math.sinh(y / MERCATOR_RADIUS_M)) / RADIANS_PER_DEGREE,
   ];
 }
+
+export function containsPosition([west, south, east, north]: Bounds, [lon, lat]: LonLat): boolean {
+  return lon >= west && lon <= east && lat >= south && lat <= north;
+}
+
+export function containsBounds(outer: Bounds, [west, south, east, north]: Bounds): boolean {
+  return containsPosition(outer, [west, south]) && containsPosition(outer, [east, north]);
+}
+
+/** Widens `bounds` to multiples of `stepDeg`, within the area that Web Mercator covers. */
+export function snapBounds([west, south, east, north]: Bounds, stepDeg: number): Bounds {
+  const snapValue = (round: (value: number) => number, degrees: number, limit: number): number =>
+    Math.min(Math.max(Number((round(degrees / stepDeg) * stepDeg).toFixed(6)), -limit), limit);
+  return [
+    snapValue(Math.floor, west, 180),
+    snapValue(Math.floor, south, 85),
+    snapValue(Math.ceil, east, 180),
+    snapValue(Math.ceil, north, 85),
+  ];
+}

@@ -11,6 +11,9 @@ export interface Preferences {
   isConnectionLimited: boolean;
   hasContours: boolean;
   hasHillshade: boolean;
+  hasRadar: boolean;
+  hasWeatherAlerts: boolean;
+  hasWildfires: boolean;
 }
 
 const STORAGE_KEY = 'preferences';
@@ -20,6 +23,9 @@ const DEFAULT_PREFERENCES: Preferences = {
   isConnectionLimited: false,
   hasContours: true,
   hasHillshade: true,
+  hasRadar: false,
+  hasWeatherAlerts: false,
+  hasWildfires: false,
 };
 
 export const getPreferencesStore = scopeToServices(() => createStore(() => DEFAULT_PREFERENCES));

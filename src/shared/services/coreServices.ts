@@ -1,6 +1,4 @@
-import type { ComponentType } from 'react';
-
-import type { MapRendererProps } from './mapRenderer';
+import type { MapServices } from './mapServices';
 import type { Database } from '../database/database.service';
 
 export type Unsubscribe = () => void;
@@ -55,6 +53,8 @@ export interface FileStore {
   deleteDirectory(path: StoredPath): Promise<void>;
   /** Returns a URI for images and native modules, valid until the app exits. */
   resolveUri(path: StoredPath): Promise<string>;
+  /** Returns the URL, without a trailing slash, under which the map can read a directory. */
+  getDirectoryUrl(path: StoredPath): string;
   getDiskSpace(): Promise<{ freeBytes: number; totalBytes: number }>;
 }
 
@@ -63,13 +63,13 @@ export interface ShareSheet {
   shareFile(path: StoredPath, fileType: { mimeType: string; uti: string }): Promise<void>;
 }
 
-export interface CoreServices {
+export interface CoreServices extends MapServices {
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
   database: Database;
+  placeIndex: Database;
   files: FileStore;
   location: LocationProvider;
   network: NetworkMonitor;
   shareSheet: ShareSheet;
-  MapRenderer: ComponentType<MapRendererProps>;
 }

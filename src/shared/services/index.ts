@@ -7,6 +7,7 @@ import type { TrackServices } from './trackServices';
 export type * from './accountServices';
 export type * from './coreServices';
 export type * from './mapRenderer';
+export type * from './mapServices';
 export type * from './trackServices';
 
 /** Everything that needs native code. An entry point creates it and hands it to `App`. */

@@ -45,7 +45,7 @@ export interface MapRendererProps {
   mapStyle: StyleSpecification;
   overlays: MapOverlay[];
   /** The camera starts at the first target and moves whenever `sequence` changes. */
-  cameraTarget: { sequence: number; camera: MapCamera; durationMs: number };
+  cameraTarget: { sequence: number; camera: MapCamera; durationMs: number; easing?: 'linear' };
   gestures: 'all' | 'panAndZoom' | 'none';
   onPress: (press: MapPress) => void;
   /** Called when the camera comes to rest. */

@@ -7,6 +7,7 @@ import { getRouteLines } from '@/shared/geo/measurement';
 import type { MapOverlay } from '@/shared/services';
 import { useUnits } from '@/shared/units';
 
+import { useIndexedPins } from './useIndexedPins';
 import {
   buildPinOverlay,
   buildSelectedPinOverlay,
@@ -21,17 +22,19 @@ export function usePlaceOverlays(
   const colorScheme = useColorScheme();
   const { unitSystem } = useUnits();
   const [trailFilters] = usePlaceFilters('trail');
+  const indexedPins = useIndexedPins();
   return useMemo(
     () => [
       buildPinOverlay({
         colorScheme,
         unitSystem,
         trailFilters,
+        indexedPins,
         selectedPlaceId: selectedPin?.placeId,
       }),
       selectedPin && buildSelectedPinOverlay(selectedPin, unitSystem),
       selectedPlace?.trail ? buildRouteOverlay(getRouteLines(selectedPlace.geometry)) : null,
     ],
-    [colorScheme, unitSystem, trailFilters, selectedPin, selectedPlace],
+    [colorScheme, unitSystem, trailFilters, indexedPins, selectedPin, selectedPlace],
   );
 }

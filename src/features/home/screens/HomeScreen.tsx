@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HazardMap } from '@/features/hazards';
 import {
-  LayersButton,
   LocateButton,
-  MapCanvas,
+  TerrainButton,
   type MapCanvasHandle,
   saveHomeCamera,
   useHomeCamera,
@@ -32,6 +32,7 @@ export function HomeScreen(): ReactNode {
   const homeCamera = useHomeCamera();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [previewSize, handlePreviewLayout] = useLayoutSize();
+  const [is3D, setIs3D] = useState(false);
   const [isMapReady, setIsMapReady] = useState(false);
   const [hasUserMovedMap, setHasUserMovedMap] = useState(false);
   const [selectedPin, setSelectedPin] = useState<SelectedPin | null>(null);
@@ -65,7 +66,8 @@ export function HomeScreen(): ReactNode {
 
   return (
     <View style={styles.screen}>
-      <MapCanvas
+      <HazardMap
+        is3D={is3D}
         ref={mapRef}
         initialView={homeCamera ?? { bounds: CONTIGUOUS_US_BOUNDS }}
         overlays={placeOverlays}
@@ -73,7 +75,7 @@ export function HomeScreen(): ReactNode {
         bottomInset={selectedPin ? (previewSize?.height ?? PIN_PREVIEW_HEIGHT) + spacing.lg : 0}
         buttons={
           <>
-            <LayersButton mapRef={mapRef} />
+            <TerrainButton is3D={is3D} onChange={setIs3D} />
             <LocateButton onLocate={handleLocate} />
           </>
         }

@@ -2,6 +2,7 @@ import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import type { FeatureCollection } from 'geojson';
 
 import { createPointFeature, interpolateByZoom, MAP_FONTS, matchProperty } from '@/features/map';
 import type { PlaceFilters, PlaceKind } from '@/features/places';
@@ -21,6 +22,8 @@ interface PinOptions {
   unitSystem: UnitSystem;
   trailFilters: PlaceFilters;
   selectedPlaceId: string | undefined;
+  /** Replaces the style's place tiles. */
+  indexedPins: FeatureCollection | null;
 }
 
 /** The conditions of `filters` on a pin's properties. An absent property meets none. */
@@ -83,6 +86,7 @@ export function buildPinOverlay({
   unitSystem,
   trailFilters,
   selectedPlaceId,
+  indexedPins,
 }: PinOptions): MapOverlay {
   const colors = colorsByScheme[colorScheme];
   const filter: ExpressionSpecification = [
@@ -95,15 +99,19 @@ export function buildPinOverlay({
       true,
     ],
   ];
-  const pins = { source: 'places', 'source-layer': 'pins', filter };
+  const id = indexedPins ? 'indexed-pins' : 'place-pins';
+  const pins = indexedPins
+    ? { source: id, filter }
+    : { source: 'places', 'source-layer': 'pins', filter };
   return {
-    id: 'place-pins',
+    id,
+    source: indexedPins ? { type: 'geojson', data: indexedPins } : undefined,
     slot: 'pins',
     isPressable: true,
     layers: [
       {
         ...pins,
-        id: 'place-dots',
+        id: `${id}-dots`,
         type: 'circle',
         paint: {
           'circle-radius': interpolateByZoom([3, 2.5], [11, 4.5]),
@@ -124,7 +132,7 @@ export function buildPinOverlay({
       },
       {
         ...pins,
-        id: 'place-pills',
+        id: `${id}-pills`,
         type: 'symbol',
         minzoom: 5,
         layout: {

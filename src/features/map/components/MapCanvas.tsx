@@ -13,6 +13,7 @@ import { IconButton } from '@/shared/components';
 import { spacing, useColorScheme } from '@/shared/design';
 import type { Bounds, LonLat } from '@/shared/geo/coordinates';
 import { type Size, useLayoutSize } from '@/shared/hooks';
+import { useIsOnline } from '@/shared/network/connectionStore';
 import {
   type MapCamera,
   type MapOverlay,
@@ -21,18 +22,22 @@ import {
   useServices,
 } from '@/shared/services';
 
+import { BackupMapChip } from './BackupMapChip';
 import { MapCredit } from './MapCredit';
+import { MapNote } from './MapNote';
 import { ScaleBar } from './ScaleBar';
-import { useMapStyle } from '../hooks/useMapStyle';
+import { TerrainMap } from './TerrainMap';
+import { type MapMode, TERRAIN_PITCH, useCanvasCamera } from '../hooks/useCanvasCamera';
+import { useIsBackupMap, useMapStyle } from '../hooks/useMapStyle';
 import { useUserPositionOverlay } from '../hooks/useUserPositionOverlay';
 import { fitCameraToBounds } from '../services/camera.service';
+import { getMapHealthStore } from '../store/mapHealthStore';
 import { MAP_PALETTES } from '../style/palette.config';
 
-const CAMERA_DURATION_MS = 700;
 const FIT_MARGIN_PX = 36;
 
 export interface MapCanvasHandle {
-  moveCamera(changes: Partial<MapCamera>, durationMs?: number): void;
+  moveCamera(changes: Partial<MapCamera>, durationMs?: number, easing?: 'linear'): void;
   fitBounds(bounds: Bounds): void;
   getCamera(): MapCamera;
 }
@@ -42,11 +47,14 @@ export interface MapCanvasProps {
   initialView: { bounds: Bounds } | { center: LonLat; zoom: number };
   /** Memoize each overlay: a new object is sent to the renderer again. */
   overlays?: (MapOverlay | null | undefined)[];
+  is3D?: boolean;
   gestures?: MapRendererProps['gestures'];
   /** The heights that other views cover, which fitting, buttons and the credit avoid. */
   topInset?: number;
   bottomInset?: number;
   hasUserPosition?: boolean;
+  /** `MapNote`s, stacked at the upper left. */
+  notes?: ReactNode;
   /** Round buttons, stacked at the lower right. */
   buttons?: ReactNode;
   onPress?: (press: MapPress) => void;
@@ -71,73 +79,95 @@ function MeasuredMap({
   size,
   initialView,
   overlays,
+  is3D = false,
   gestures = 'all',
   topInset = 0,
   bottomInset = 0,
   hasUserPosition = true,
+  notes,
   buttons,
   onPress,
   onCameraChange,
 }: MapCanvasProps & { size: Size }): ReactNode {
-  const { MapRenderer } = useServices();
-  const mapStyle = useMapStyle();
-  const userPositionOverlay = useUserPositionOverlay();
-  const allOverlays = useMemo(
-    () =>
-      [hasUserPosition ? userPositionOverlay : null, ...(overlays ?? [])].filter(
-        (overlay) => overlay !== null && overlay !== undefined,
-      ),
-    [overlays, hasUserPosition, userPositionOverlay],
-  );
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const [hasTerrainFailed, setHasTerrainFailed] = useState(false);
+  if (hasTerrainFailed && !is3D) setHasTerrainFailed(false);
+  const terrainMode = hasTerrainFailed ? 'tilted' : 'terrain';
+  const mode: MapMode = is3D ? terrainMode : 'flat';
 
-  const computeFittedCamera = (bounds: Bounds): MapCamera =>
-    fitCameraToBounds(bounds, size, {
+  const computeFittedCamera = (bounds: Bounds): MapCamera => ({
+    ...fitCameraToBounds(bounds, size, {
       top: topInset + FIT_MARGIN_PX,
       right: FIT_MARGIN_PX,
       bottom: bottomInset + FIT_MARGIN_PX,
       left: FIT_MARGIN_PX,
-    });
-  const [camera, setCamera] = useState<MapCamera>(() =>
-    'bounds' in initialView
-      ? computeFittedCamera(initialView.bounds)
-      : { ...initialView, bearing: 0, pitch: 0 },
+    }),
+    pitch: is3D ? TERRAIN_PITCH : 0,
+  });
+  const { camera, cameraTarget, setCamera, moveCamera } = useCanvasCamera(
+    () =>
+      'bounds' in initialView
+        ? computeFittedCamera(initialView.bounds)
+        : { ...initialView, bearing: 0, pitch: 0 },
+    mode,
   );
-  const [cameraTarget, setCameraTarget] = useState({ sequence: 0, camera, durationMs: 0 });
-
-  const moveCamera = (changes: Partial<MapCamera>, durationMs = CAMERA_DURATION_MS): void =>
-    setCameraTarget(({ sequence }) => ({
-      sequence: sequence + 1,
-      camera: { ...camera, ...changes },
-      durationMs,
-    }));
   useImperativeHandle(ref, () => ({
     moveCamera,
     fitBounds: (bounds) => moveCamera(computeFittedCamera(bounds)),
     getCamera: () => camera,
   }));
-
   const reportInitialCamera = useEffectEvent(() => onCameraChange?.(camera, false));
-  useEffect(() => reportInitialCamera(), []);
+  useEffect(() => {
+    reportInitialCamera();
+  }, []);
 
-  const handleCameraChange = (newCamera: MapCamera, isUserGesture: boolean): void => {
-    setCamera(newCamera);
-    onCameraChange?.(newCamera, isUserGesture);
+  const isBackupMap = useIsBackupMap(camera);
+  // The backup map has no elevation to raise.
+  if (isBackupMap && mode === 'terrain') setHasTerrainFailed(true);
+  const flatVariant = isBackupMap ? 'backup' : 'topo';
+  const mapStyle = useMapStyle(mode === 'terrain' ? 'terrain' : flatVariant);
+  const userPositionOverlay = useUserPositionOverlay();
+  const allOverlays = useMemo(
+    () =>
+      [hasUserPosition ? userPositionOverlay : null, ...(overlays ?? [])]
+        .filter((overlay) => overlay !== null && overlay !== undefined)
+        // The backup style has none of the sources that an overlay could borrow.
+        .filter(({ source }) => source || !isBackupMap),
+    [overlays, hasUserPosition, userPositionOverlay, isBackupMap],
+  );
+
+  const rendererProps: MapRendererProps = {
+    mapStyle,
+    overlays: allOverlays,
+    cameraTarget,
+    gestures,
+    onPress: (press) => onPress?.(press),
+    onCameraChange(newCamera, isUserGesture) {
+      setCamera(newCamera);
+      onCameraChange?.(newCamera, isUserGesture);
+    },
+    onLoadError: getMapHealthStore(services).getState().reportLoadError,
   };
 
   return (
     <>
-      <MapRenderer
-        mapStyle={mapStyle}
-        overlays={allOverlays}
-        cameraTarget={cameraTarget}
-        gestures={gestures}
-        onPress={(press) => onPress?.(press)}
-        onCameraChange={handleCameraChange}
-        onLoadError={() => undefined}
-      />
+      {mode === 'terrain' ? (
+        <TerrainMap {...rendererProps} onFailure={() => setHasTerrainFailed(true)} />
+      ) : (
+        <services.MapRenderer {...rendererProps} />
+      )}
+      <View style={[styles.notes, { top: topInset + spacing.sm }]}>
+        {isBackupMap && <BackupMapChip />}
+        {!isOnline && gestures === 'all' && <MapNote icon="wifi-off" label="No signal" />}
+        {mode === 'tilted' && (
+          <MapNote icon="terrain" label="3D isn’t available, so the map is only tilted" />
+        )}
+        {notes}
+      </View>
       <View style={[styles.notes, { bottom: bottomInset + spacing.xs }]}>
         {gestures !== 'none' && <ScaleBar camera={camera} />}
-        <MapCredit />
+        <MapCredit isBackupMap={isBackupMap} />
       </View>
       <View style={[styles.buttons, { bottom: bottomInset + spacing.xxxl }]}>
         {Math.round(camera.bearing) % 360 !== 0 && (

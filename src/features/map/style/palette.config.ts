@@ -46,6 +46,8 @@ const lightPalette = {
   townLabel: '#26302A',
   halo: 'rgba(251, 249, 242, 0.92)',
   peakIcon: 'peak-light',
+  sky: '#A9D6FB',
+  horizon: '#EEF3EC',
 };
 
 export type MapPalette = typeof lightPalette;
@@ -82,6 +84,8 @@ const darkPalette: MapPalette = {
   townLabel: '#DFE6DF',
   halo: '#101411',
   peakIcon: 'peak-dark',
+  sky: '#0F2138',
+  horizon: '#22332E',
 };
 
 export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {

@@ -11,6 +11,8 @@ import { buildRoadLayers } from './roadLayers';
 
 export interface TopoStyleOptions {
   serverUrl: string;
+  /** Where the overview, glyphs and sprites are; by default on the server. */
+  assetUrl?: string;
   colorScheme: ColorScheme;
   hasContours?: boolean;
   hasHillshade?: boolean;
@@ -21,12 +23,22 @@ export function buildSlotLayer(slot: OverlaySlot): LayerSpecification {
   return { id: slot, type: 'background', layout: { visibility: 'none' } };
 }
 
+export function buildStyleBase(assetUrl: string): Omit<StyleSpecification, 'layers'> {
+  return {
+    version: 8,
+    glyphs: `${assetUrl}/glyphs/{fontstack}/{range}.pbf`,
+    sprite: `${assetUrl}/sprites/sprite`,
+    sources: { overview: { type: 'geojson', data: `${assetUrl}/overview.json`, maxzoom: 9 } },
+  };
+}
+
 /**
  * The app draws this style, and the server serves a built copy for offline packs and web pages.
  * Offline packs are keyed by URL, so changing a URL here orphans every download.
  */
 export function buildTopoStyle({
   serverUrl,
+  assetUrl = `${serverUrl}/map`,
   colorScheme,
   hasContours = true,
   hasHillshade = true,
@@ -48,13 +60,12 @@ export function buildTopoStyle({
     buildSlotLayer('markers'),
     buildSlotLayer('position'),
   ];
+  const base = buildStyleBase(assetUrl);
   return {
-    version: 8,
+    ...base,
     name: `Tarnway ${colorScheme}`,
-    glyphs: `${serverUrl}/map/glyphs/{fontstack}/{range}.pbf`,
-    sprite: `${serverUrl}/map/sprites/sprite`,
     sources: {
-      overview: { type: 'geojson', data: `${serverUrl}/map/overview.json`, maxzoom: 9 },
+      ...base.sources,
       basemap: { type: 'vector', tiles: buildTileUrls('basemap'), minzoom: 0, maxzoom: 14 },
       contours: { type: 'vector', tiles: buildTileUrls('contours'), minzoom: 10, maxzoom: 14 },
       places: { type: 'vector', tiles: buildTileUrls('places'), minzoom: 0, maxzoom: 13 },

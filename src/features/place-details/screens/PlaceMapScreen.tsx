@@ -1,11 +1,12 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LayersButton, LocateButton, MapCanvas, type MapCanvasHandle } from '@/features/map';
+import { HazardMap } from '@/features/hazards';
+import { LocateButton, type MapCanvasHandle, TerrainButton } from '@/features/map';
 import type { Place } from '@/features/places';
-import { ElevationProfile, IconButton, Text } from '@/shared/components';
+import { Button, ElevationProfile, IconButton, Text } from '@/shared/components';
 import { createThemedStyles, radius, shadows, spacing } from '@/shared/design';
 
 import { PlaceLoader } from '../components/PlaceLoader';
@@ -15,26 +16,37 @@ import { useRouteMarker } from '../hooks/useRouteMarker';
 const HEADER_HEIGHT = 60;
 
 /** A place on the full topo map, with its profile if it is a route. */
-export function PlaceMapScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactNode {
+export function PlaceMapScreen({
+  route,
+}: StaticScreenProps<{ placeId: string; is3D?: boolean }>): ReactNode {
   return (
     <PlaceLoader placeId={route.params.placeId}>
-      {(place) => <PlaceMap place={place} />}
+      {(place) => <PlaceMap place={place} isInitially3D={route.params.is3D === true} />}
     </PlaceLoader>
   );
 }
 
-function PlaceMap({ place }: { place: Place }): ReactNode {
+function PlaceMap({ place, isInitially3D }: { place: Place; isInitially3D: boolean }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [marker, setMarkerDistanceM] = useRouteMarker(place);
   const { bounds, overlays } = usePlaceMap(place, marker);
+  const [is3D, setIs3D] = useState(isInitially3D);
+  const [isFlying, setIsFlying] = useFlyover(place, mapRef, setMarkerDistanceM);
   const profiledTrail = place.trail?.profile.length ? place.trail : null;
+
+  const handleTerrainChange = (isNow3D: boolean): void => {
+    setIs3D(isNow3D);
+    setIsFlying(false);
+  };
 
   return (
     <View style={styles.screen}>
-      <MapCanvas
+      <HazardMap
+        is3D={is3D}
+        onCameraChange={(_camera, isUserGesture) => isUserGesture && setIsFlying(false)}
         ref={mapRef}
         initialView={{ bounds }}
         overlays={overlays}
@@ -42,16 +54,31 @@ function PlaceMap({ place }: { place: Place }): ReactNode {
         bottomInset={profiledTrail ? 0 : insets.bottom}
         buttons={
           <>
-            <LayersButton mapRef={mapRef} />
+            <TerrainButton is3D={is3D} onChange={handleTerrainChange} />
             <LocateButton onLocate={(center) => mapRef.current?.moveCamera({ center })} />
           </>
         }
       />
       <View style={[styles.header, { top: insets.top + spacing.md }]}>
         <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {place.name}
         </Text>
+        {is3D && place.trail && (
+          <Button
+            label={isFlying ? 'Stop' : 'Fly along'}
+            icon={isFlying ? 'stop' : 'play'}
+            emphasis="text"
+            isCompact
+            onPress={() => setIsFlying(!isFlying)}
+          />
+        )}
       </View>
       {profiledTrail && (
         <View style={[styles.profile, { paddingBottom: insets.bottom + spacing.md }]}>
@@ -78,11 +105,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.xs,
-    paddingRight: spacing.lg,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  title: { flex: 1, marginRight: spacing.sm },
   profile: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

@@ -5,10 +5,10 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, Landscape, Text } from '@/shared/components';
 import { colorsByScheme, fixedColors, radius, spacing } from '@/shared/design';
 import { useCanTransferLargeData } from '@/shared/network/connectionStore';
-import { useServices } from '@/shared/services';
 
+import { useReliefSource } from '../hooks/useReliefSource';
 import { KIND_DISPLAY } from '../places.config';
-import { getPictureUrl, type PictureLayout } from '../services/place.service';
+import type { PictureLayout } from '../services/place.service';
 import type { PlaceSummary } from '../types';
 
 const FADE_DURATION_MS = 200;
@@ -43,7 +43,7 @@ function PictureLayers({
   style,
 }: PlacePictureProps): ReactNode {
   const { id, kind, photoUrl, photoCredit } = place;
-  const services = useServices();
+  const relief = useReliefSource(id, layout);
   const canLoadPhoto = useCanTransferLargeData();
   const [hasRelief, setHasRelief] = useState(false);
   const [hasPhoto, setHasPhoto] = useState(false);
@@ -57,7 +57,7 @@ function PictureLayers({
       <Landscape subject={KIND_DISPLAY[kind].subject} variant={variant} />
       <Image
         alt=""
-        source={getPictureUrl(services, id, layout)}
+        {...relief}
         transition={FADE_DURATION_MS}
         onLoad={() => setHasRelief(true)}
         style={[StyleSheet.absoluteFill, !hasRelief && styles.invisible]}

@@ -7,23 +7,28 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Schemas } from '@/shared/api';
 import { useServices } from '@/shared/services';
 
-import { countPlaces, findPlaces } from '../services/place.service';
+import {
+  countPlaces,
+  findLocalPlaces,
+  findPlaces,
+  type ResultPage,
+} from '../services/placeSearch.service';
 import type { SearchParameters } from '../types';
 
 /** Pages through matching places, nearest first. The previous results stay while new ones load. */
 export function usePlaceSearch(
   parameters: SearchParameters,
-): UseInfiniteQueryResult<InfiniteData<Schemas['SearchPage']>> {
+): UseInfiniteQueryResult<InfiniteData<ResultPage>> {
   const services = useServices();
   return useInfiniteQuery({
     queryKey: ['placeSearch', parameters],
-    queryFn: ({ pageParam, signal }) =>
-      findPlaces(services, { ...parameters, cursor: pageParam }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam: { cursor, isLocal }, signal }) =>
+      (isLocal ? findLocalPlaces : findPlaces)(services, { ...parameters, cursor }, signal),
+    initialPageParam: { cursor: undefined as string | undefined, isLocal: false },
+    getNextPageParam: ({ nextCursor, isLocal }) =>
+      nextCursor ? { cursor: nextCursor, isLocal } : null,
     placeholderData: keepPreviousData,
   });
 }

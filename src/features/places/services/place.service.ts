@@ -1,9 +1,19 @@
-import { getApiClient, type Schemas } from '@/shared/api';
+import { getApiClient, loadWithLocalFallback } from '@/shared/api';
 import type { Services } from '@/shared/services';
 
-import type { Place, SearchParameters } from '../types';
+import type { Place } from '../types';
+import {
+  markPlaceViewed,
+  type PlaceDocuments,
+  readPlaceDocument,
+  writePlaceDocuments,
+} from './placeDocument.repository';
 
 export type PictureLayout = 'card' | 'hero' | 'square';
+
+const DOCUMENT_SUBPATHS = { page: '', hazards: 'hazards/', forecast: 'forecast/' };
+// On a full disk the document can still be shown; it is only not kept for offline use.
+const ignoreStorageError = (): void => undefined;
 
 export function getPictureUrl(
   { serverUrl }: Services,
@@ -13,33 +23,26 @@ export function getPictureUrl(
   return `${serverUrl}/map/pictures/${placeId}/${layout}.webp`;
 }
 
-export async function loadPlace(services: Services, placeId: string): Promise<Place> {
-  const { data } = await getApiClient(services).get<Place>(
-    `/places/${encodeURIComponent(placeId)}/`,
+/** Loads a document of a place from the server and stores it, or falls back to the stored copy. */
+export function loadPlaceDocument<Name extends keyof typeof DOCUMENT_SUBPATHS>(
+  services: Services,
+  placeId: string,
+  name: Name,
+): Promise<PlaceDocuments[Name]> {
+  const { database } = services;
+  const fetchDocument = async (): Promise<PlaceDocuments[Name]> => {
+    const { data } = await getApiClient(services).get<PlaceDocuments[Name]>(
+      `/places/${encodeURIComponent(placeId)}/${DOCUMENT_SUBPATHS[name]}`,
+    );
+    await writePlaceDocuments(database, placeId, { [name]: data }).catch(ignoreStorageError);
+    return data;
+  };
+  markPlaceViewed(database, placeId).catch(ignoreStorageError);
+  return loadWithLocalFallback(services, fetchDocument, () =>
+    readPlaceDocument(database, placeId, name),
   );
-  return data;
 }
 
-export async function findPlaces(
-  services: Services,
-  params: SearchParameters,
-  signal: AbortSignal,
-): Promise<Schemas['SearchPage']> {
-  const { data } = await getApiClient(services).get<Schemas['SearchPage']>('/places/', {
-    params,
-    signal,
-  });
-  return data;
-}
-
-export async function countPlaces(
-  services: Services,
-  params: SearchParameters,
-  signal: AbortSignal,
-): Promise<number> {
-  const { data } = await getApiClient(services).get<Schemas['MatchCount']>('/place-count/', {
-    params,
-    signal,
-  });
-  return data.count;
+export function loadPlace(services: Services, placeId: string): Promise<Place> {
+  return loadPlaceDocument(services, placeId, 'page');
 }

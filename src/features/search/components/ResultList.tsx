@@ -14,6 +14,7 @@ import { Button, ErrorState, Skeleton, Text, TextLink } from '@/shared/component
 import { spacing } from '@/shared/design';
 import { formatCount } from '@/shared/format';
 
+import { LocalResultsNotice } from './LocalResultsNotice';
 import { NoResults } from './NoResults';
 import { ResultCard } from './ResultCard';
 import type { SearchOrigin } from '../hooks/useSearchOrigin';
@@ -56,6 +57,9 @@ export function ResultList({ kind, queryText, origin, onKindChange }: ResultList
   }
 
   const places = search.data.pages.flatMap(({ results }) => results);
+  const hazardKinds = new Map(
+    search.data.pages.flatMap((page) => Object.entries(page.hazardKinds ?? {})),
+  );
   const correctedQuery = search.data.pages[0]?.correctedQuery;
   const header = places.length > 0 && (
     <View style={styles.summary}>
@@ -97,10 +101,19 @@ export function ResultList({ kind, queryText, origin, onKindChange }: ResultList
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ResultCard place={item} origin={origin.position} />
+            <ResultCard
+              place={item}
+              origin={origin.position}
+              hazardKind={hazardKinds.get(item.id)}
+            />
           </View>
         )}
-        ListHeaderComponent={<>{header}</>}
+        ListHeaderComponent={
+          <>
+            {search.data.pages[0]?.isLocal && <LocalResultsNotice onRetry={search.refetch} />}
+            {header}
+          </>
+        }
         ListFooterComponent={<>{footer}</>}
         ListEmptyComponent={
           <NoResults kind={kind} queryText={queryText} onKindChange={onKindChange} />

@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ForecastSection, PlaceHazardNotice } from '@/features/hazards';
+import { TripDownloadButton, TripReadyNotice } from '@/features/offline';
 import { formatArea, type Place } from '@/features/places';
 import { Card, Notice, StickyBar } from '@/shared/components';
 import { shadows, spacing } from '@/shared/design';
@@ -64,7 +66,11 @@ export function PlacePage({
               message={`The source stopped listing this place on ${formatDay(place.removedAt)}. Check with the agency before you go.`}
             />
           )}
+          <PlaceHazardNotice placeId={place.id} />
+          <TripReadyNotice place={place} />
+          {!place.trail && <TripDownloadButton place={place} emphasis="outlined" isCompact />}
           {children}
+          {place.kind === 'campground' && <ForecastSection title="Forecast" placeId={place.id} />}
         </View>
       </ScrollView>
       <PlaceHeader place={place} isSolid={isHeaderSolid} />

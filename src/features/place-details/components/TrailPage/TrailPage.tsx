@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { ForecastSection } from '@/features/hazards';
+import { TripDownloadButton } from '@/features/offline';
 import type { Place, Trail } from '@/features/places';
 
 import { useRouteMarker } from '../../hooks/useRouteMarker';
@@ -14,7 +16,12 @@ import { TrailSummary } from './TrailSummary';
 export function TrailPage({ place, trail }: { place: Place; trail: Trail }): ReactNode {
   const [marker, setMarkerDistanceM] = useRouteMarker(place);
   return (
-    <PlacePage place={place} summary={<TrailSummary trail={trail} />} heroMarker={marker}>
+    <PlacePage
+      place={place}
+      summary={<TrailSummary trail={trail} />}
+      heroMarker={marker}
+      footer={<TripDownloadButton place={place} style={{ flex: 1 }} />}
+    >
       <ElevationCard
         place={place}
         trail={trail}
@@ -22,6 +29,7 @@ export function TrailPage({ place, trail }: { place: Place; trail: Trail }): Rea
         onMarkerChange={setMarkerDistanceM}
       />
       <TrailRules place={place} trail={trail} />
+      <ForecastSection title="Trailhead forecast" placeId={place.id} />
       <NearbyPlaces title="Camps nearby" kind="campground" origin={place} />
       <FigureSources place={place} />
     </PlacePage>

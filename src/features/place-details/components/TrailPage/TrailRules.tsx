@@ -17,6 +17,7 @@ function describeBoolean(
 /** Permits, season, conditions, dogs and accessibility, each with its source. */
 export function TrailRules({ place, trail }: { place: Place; trail: Trail }): ReactNode {
   const permitUrl = trail.permitUrl || place.agencyUrl;
+  const conditionsSource = findFactSource(place, 'conditionsText');
   return (
     <Section
       title="Before you go"
@@ -48,8 +49,14 @@ export function TrailRules({ place, trail }: { place: Place; trail: Trail }): Re
         <FactRow
           icon="shoe-print"
           title="Conditions"
-          value={trail.conditionsText && <ConditionNotices conditionsText={trail.conditionsText} />}
-          source={findFactSource(place, 'conditionsText')}
+          value={
+            trail.conditionsText ? (
+              <ConditionNotices conditionsText={trail.conditionsText} />
+            ) : (
+              conditionsSource && 'No notices posted'
+            )
+          }
+          source={conditionsSource}
         />
         <FactRow
           icon="dog-side"

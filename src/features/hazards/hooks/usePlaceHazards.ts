@@ -1,0 +1,17 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { loadPlaceDocument } from '@/features/places';
+import { useServices } from '@/shared/services';
+
+import { REFRESH_INTERVAL_MS } from '../hazards.config';
+import type { HazardReport } from '../types';
+
+/** Loads what affects a place; offline, the dated copy on the phone. */
+export function usePlaceHazards(placeId: string): UseQueryResult<HazardReport> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['placeHazards', placeId],
+    queryFn: () => loadPlaceDocument(services, placeId, 'hazards'),
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+}

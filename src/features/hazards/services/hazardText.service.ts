@@ -1,0 +1,70 @@
+import { formatAge, formatDayAndTime, joinDetails } from '@/shared/format';
+import { DISTANCE_UNITS, formatWholeNumber, type Units } from '@/shared/units';
+
+import { FEED_DISPLAY } from '../hazards.config';
+import type { FeedStatus, Finding, Hazard, HazardReport } from '../types';
+
+export function isFeedCurrent(feed: FeedStatus | undefined, nowMs: number): boolean {
+  return Date.parse(feed?.currentUntil ?? '') > nowMs;
+}
+
+/** A stored report can hold alerts that have ended since. */
+export function listActiveFindings(report: HazardReport | undefined, nowMs: number): Finding[] {
+  return (report?.findings ?? []).filter(
+    ({ hazard }) => hazard.endsAt === null || Date.parse(hazard.endsAt) > nowMs,
+  );
+}
+
+/** "Crosses the Ridge Fire perimeter at mile 4.2" */
+export function describeFinding(
+  { hazard, distanceM, routeDistanceM }: Finding,
+  { unitSystem, formatShortDistance }: Units,
+): string {
+  if (hazard.kind === 'park_notice') return `Park-wide: ${hazard.title}`;
+  if (hazard.kind === 'weather') return hazard.title;
+  if (routeDistanceM !== null) {
+    const marker = (routeDistanceM / DISTANCE_UNITS[unitSystem].meters).toFixed(1);
+    return `Crosses the ${hazard.title} perimeter at ${unitSystem === 'imperial' ? 'mile' : 'km'} ${marker}`;
+  }
+  return distanceM
+    ? `${hazard.title} is ${formatShortDistance(distanceM)} away`
+    : `Overlaps the ${hazard.title} perimeter`;
+}
+
+/** "620 acres · 35% contained" or "Until Sep 18, 5:00 PM" */
+export function describeHazardExtent(
+  { feedName, areaAcres, percentContained, startsAt, endsAt }: Hazard,
+  nowMs: number,
+): string {
+  return joinDetails(
+    areaAcres !== null &&
+      (areaAcres < 1.5 ? 'About an acre or less' : `${formatWholeNumber(areaAcres)} acres`),
+    feedName === 'wildfire' &&
+      (percentContained === null ? 'Containment not listed' : `${percentContained}% contained`),
+    startsAt !== null && Date.parse(startsAt) > nowMs && `From ${formatDayAndTime(startsAt)}`,
+    endsAt !== null && `Until ${formatDayAndTime(endsAt)}`,
+  );
+}
+
+/** "NIFC, 20 min ago", or "Couldn’t check" with the time of the last success. */
+export function describeFeed(feed: FeedStatus | undefined, nowMs: number): string {
+  if (!feed?.checkedAt) return 'Couldn’t check';
+  const sourceAndAge = `${feed.sourceName}, ${formatAge(feed.checkedAt, nowMs)}`;
+  return isFeedCurrent(feed, nowMs)
+    ? sourceAndAge
+    : `Couldn’t check · Last read from ${sourceAndAge}`;
+}
+
+/** "Couldn’t check wildfires or weather alerts"; null if every feed is current. */
+export function describeUncheckedFeeds(
+  report: HazardReport | undefined,
+  nowMs: number,
+): string | null {
+  if (!report) return 'Couldn’t check wildfires or weather alerts';
+  const titles = report.feeds
+    .filter((feed) => !isFeedCurrent(feed, nowMs))
+    .map(({ name }) => FEED_DISPLAY[name].title.toLowerCase());
+  const lastTitle = titles.pop();
+  if (!lastTitle) return null;
+  return `Couldn’t check ${titles.length > 0 ? `${titles.join(', ')} or ${lastTitle}` : lastTitle}`;
+}

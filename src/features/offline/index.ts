@@ -1,0 +1,7 @@
+export { TripDownloadButton } from './components/TripDownloadButton';
+export { TripReadyNotice } from './components/TripReadyNotice';
+export { useIsPlaceDownloaded, useOfflineSummary } from './hooks/useRegions';
+export { AddRegionScreen } from './screens/AddRegionScreen';
+export { OfflineScreen } from './screens/OfflineScreen';
+export { RegionScreen } from './screens/RegionScreen';
+export { startDownloads, startPlaceIndexRefresh } from './services/offlineStartup.service';
