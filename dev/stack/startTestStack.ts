@@ -20,5 +20,6 @@ writePreviewFiles(stack, previewDirectory);
 
 runServers(stack, {
   preview: `serve --single --no-request-logging --no-clipboard --listen tcp://127.0.0.1:${stack.ports.preview} '${previewDirectory}'`,
-  api: `gunicorn config.wsgi --bind 127.0.0.1:${stack.ports.api} --workers 2 --threads 4 --log-level warning`,
+  // The API starts last, because its health check tells Playwright that the stack is ready.
+  api: `python server/manage.py poll_hazards && exec gunicorn config.wsgi --bind 127.0.0.1:${stack.ports.api} --workers 2 --threads 4 --log-level warning`,
 });

@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DeviceState } from '../../dev/preview/deviceStore';
 
+const SERVER_URL_PATTERN = /:\d+\/(api|map)\//;
+
 /** Drives the app in the preview as a user would, and the simulated phone around it. */
 export class AppDriver {
   constructor(readonly page: Page) {}
@@ -27,6 +29,22 @@ export class AppDriver {
 
   async setDevice(changes: Partial<DeviceState>): Promise<void> {
     await this.page.evaluate((state) => void window.deviceStore.setState(state), changes);
+  }
+
+  /** Makes the server really unreachable, as well as telling the app so. */
+  async setAirplaneMode(isOn: boolean): Promise<void> {
+    if (isOn)
+      await this.page.route(SERVER_URL_PATTERN, (route) => route.abort('internetdisconnected'));
+    else await this.page.unroute(SERVER_URL_PATTERN);
+    await this.setDevice({ connectionType: isOn ? 'none' : 'wifi' });
+  }
+
+  /** Scrolls the page until the heading called `name` is under the header. */
+  async scrollToHeading(name: string): Promise<void> {
+    await this.page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+      heading.style.scrollMarginTop = '76px';
+      heading.scrollIntoView();
+    });
   }
 
   getButton(name: string | RegExp): Locator {

@@ -1,10 +1,10 @@
-import type { GetResourceResponse, RequestParameters } from 'maplibre-gl';
+import type { AddProtocolResponseData, GetResourceResponse, RequestParameters } from 'maplibre-gl';
 
 /** Wraps `content` in the form that maplibre-gl expects from a custom protocol. */
 export async function createProtocolResponse(
   { type }: RequestParameters,
   content: Uint8Array,
-): Promise<GetResourceResponse<unknown>> {
+): Promise<GetResourceResponse<AddProtocolResponseData>> {
   const response = new Response(content as BodyInit);
   return { data: await (type === 'json' ? response.json() : response.arrayBuffer()) };
 }

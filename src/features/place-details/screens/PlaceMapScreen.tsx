@@ -10,6 +10,7 @@ import { Button, ElevationProfile, IconButton, Text } from '@/shared/components'
 import { createThemedStyles, radius, shadows, spacing } from '@/shared/design';
 
 import { PlaceLoader } from '../components/PlaceLoader';
+import { useFlyover } from '../hooks/useFlyover';
 import { usePlaceMap } from '../hooks/usePlaceMap';
 import { useRouteMarker } from '../hooks/useRouteMarker';
 
