@@ -739,6 +739,8 @@ components:
         maxVehicleFt:
           type: integer
           nullable: true
+        bookingUrl:
+          type: string
         maxPeople:
           type: integer
           nullable: true
@@ -767,6 +769,7 @@ components:
       required:
       - absentHookups
       - accessible
+      - bookingUrl
       - hookups
       - id
       - isGroup

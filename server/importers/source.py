@@ -16,6 +16,8 @@ from importers.normalization.states import get_state_bounds
 from importers.records import Item
 from places.models import Place, PlaceKind
 
+# Facts of this priority yield to curated rules as well as to every agency dataset.
+COMMUNITY_PRIORITY = 90
 PUBLIC_DOMAIN = "Public domain"
 
 

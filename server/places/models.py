@@ -190,6 +190,12 @@ class Campsite(models.Model):
     def __str__(self) -> str:
         return self.site_code
 
+    @property
+    def booking_url(self) -> str:
+        """The site's own page, if its campground is booked on Recreation.gov."""
+        base_url, separator, _ = self.campground.booking_url.partition("/camping/campgrounds/")
+        return f"{base_url}/camping/campsites/{self.recreation_gov_id}" if separator else ""
+
 
 class Park(models.Model):
     place = models.OneToOneField(Place, models.CASCADE, primary_key=True, related_name="park_facts")

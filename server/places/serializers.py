@@ -76,6 +76,7 @@ class CampsiteSerializer(serializers.Serializer[Campsite]):
     )
     priceUsd = serializers.FloatField(source="price_usd", allow_null=True)
     maxVehicleFt = serializers.IntegerField(source="max_vehicle_ft", allow_null=True)
+    bookingUrl = serializers.CharField(source="booking_url")
     maxPeople = serializers.IntegerField(source="max_people", allow_null=True)
     shade = serializers.ChoiceField(Shade.choices, allow_null=True)
     petsAllowed = serializers.BooleanField(source="pets_allowed", allow_null=True)

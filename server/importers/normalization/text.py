@@ -22,10 +22,12 @@ ACRONYMS = {
 ABBREVIATIONS = {"CG": "Campground", "CR": "Creek", "CRK": "Creek", "LK": "Lake", "MTN": "Mountain"}
 # Words that one source includes in a name and another omits.
 GENERIC_TOKENS = {
-    "and", "area", "camp", "campground", "campgrounds", "camping", "campsite", "campsites",
-    "recreation", "site", "sites", "the", "trail", "trailhead",
+    "and", "area", "camp", "campground", "camping", "campsite", "rec", "recreation", "site", "the",
+    "trail", "trailhead",
 }  # fmt: skip
 ABBREVIATION_PATTERN = re.compile(rf"(?<= )({'|'.join(ABBREVIATIONS)})\b(?!\.? ?\d)\.?", re.I)
+# Recreation.gov distinguishes equal names by a state code or a forest in parentheses.
+DISAMBIGUATION_PATTERN = re.compile(r"\s*\(([A-Z]{2}|[^()]*\b(?i:nf|natl|national)\b[^()]*)\)$")
 BLOCK_END_PATTERN = re.compile(r"<br\s*/?>|</(?:p|div|li|tr|h\d)>", re.I)
 HEADING_PATTERN = re.compile(r"<h\d[^>]*>.*?</h\d>", re.I | re.S)
 
@@ -37,11 +39,10 @@ def clean_text(text: str | None) -> str:
 
 
 def clean_name(text: str | None) -> str:
-    # Recreation.gov distinguishes equal names by a state code in parentheses.
-    name = re.sub(r"\s*\([A-Z]{2}\)$", "", clean_text(html.unescape(text or "")))
+    name = DISAMBIGUATION_PATTERN.sub("", clean_text(html.unescape(text or "")))
     name = "".join(map(convert_to_title_case, re.split(r"(\(.*?\)| - )", name)))
     name = ABBREVIATION_PATTERN.sub(lambda match: ABBREVIATIONS[match[1].upper()], name)
-    return re.sub(r"\b(Trail|Campground) \1$", r"\1", name)
+    return re.sub(r"\b(Trail|Campground) \1$", r"\1", name.replace(" campground", " Campground"))
 
 
 def convert_to_title_case(text: str) -> str:
@@ -60,7 +61,7 @@ def keep_acronym(word: str, **options: Any) -> str | None:
 def build_match_key(name: str) -> frozenset[str]:
     """Return the distinctive words of `name`, for comparing names across sources."""
     tokens = (SYNONYMS_BY_TOKEN.get(token, (token,))[0] for token in tokenize_text(name))
-    return frozenset(tokens) - GENERIC_TOKENS
+    return frozenset(token.removesuffix("s") for token in tokens) - GENERIC_TOKENS
 
 
 def strip_html(markup: str | None) -> str:

@@ -23,7 +23,7 @@ class CuratedRule:
     except_names: str = ""
 
     def applies_to(self, values: Mapping[str, Any]) -> bool:
-        is_excepted = self.except_names and re.search(self.except_names, values["name"])
+        is_excepted = self.except_names and re.search(self.except_names, values.get("name", ""))
         return not is_excepted and all(values.get(name) == self.when[name] for name in self.when)
 
 

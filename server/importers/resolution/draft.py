@@ -2,9 +2,8 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any, NamedTuple
 
-from django.contrib.gis.geos import GEOSGeometry, Point
-
-from common.geometry import WGS84_SRID
+from shapely import Point
+from shapely.geometry.base import BaseGeometry
 
 AMENITY_PREFIX = "amenities."
 
@@ -24,7 +23,7 @@ class PlaceDraft:
 
     id: str
     kind: str
-    geometry: GEOSGeometry
+    geometry: BaseGeometry
     state_code: str
     park_code: str
     park_id: str | None = None
@@ -36,7 +35,7 @@ class PlaceDraft:
             self.values[name] = value
             self.sources[name] = provenance
 
-    def get_point(self) -> GEOSGeometry:
+    def get_point(self) -> Point:
         if position := self.values.get("point"):
-            return Point(position, srid=WGS84_SRID)
-        return self.geometry if isinstance(self.geometry, Point) else self.geometry.point_on_surface
+            return Point(position)
+        return self.geometry.representative_point()

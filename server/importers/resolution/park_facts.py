@@ -3,10 +3,9 @@
 from collections.abc import Collection
 
 import shapely
-from django.contrib.gis.geos import MultiPoint
 from django.db.models import Exists, OuterRef, Q
 
-from common.geometry import WGS84_SRID, convert_to_shapely
+from common.geometry import convert_to_geos, convert_to_shapely
 from importers.models import SourceRecord
 from importers.resolution.draft import PlaceDraft, Provenance
 from places.models import Place, PlaceKind
@@ -20,7 +19,7 @@ class ParkIndex:
         park_codes = {draft.park_code for draft in members} - {""}
         park_records = SourceRecord.objects.filter(kind=PlaceKind.PARK, park_code__in=park_codes)
         self.ids_by_code = dict(park_records.values_list("park_code", "place_id"))
-        points = MultiPoint([draft.get_point() for draft in members], srid=WGS84_SRID)
+        points = convert_to_geos(shapely.MultiPoint([draft.get_point() for draft in members]))
         self.parks = list(
             Place.objects.filter(kind=PlaceKind.PARK, removed_at=None)
             .filter(Q(id__in=self.ids_by_code.values()) | Q(geometry__intersects=points))
@@ -37,7 +36,7 @@ class ParkIndex:
             return None
         if draft.park_code or draft.kind == PlaceKind.LONG_TRAIL:
             return self.parks_by_id.get(self.ids_by_code.get(draft.park_code, ""))
-        indexes = self.boundaries.query(convert_to_shapely(draft.get_point()), "within")
+        indexes = self.boundaries.query(draft.get_point(), "within")
         return self.parks[int(indexes.min())] if len(indexes) else None
 
 

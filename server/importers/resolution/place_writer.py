@@ -5,12 +5,14 @@ from collections.abc import Iterator
 from functools import cache
 from typing import Any
 
-from django.contrib.gis.geos import GEOSGeometry, MultiLineString
+import shapely
 from django.db import models
 from django.utils import timezone
+from shapely.geometry.base import BaseGeometry
 
+from common.bulk import copy_rows, upsert_rows
 from importers.resolution.draft import AMENITY_PREFIX, PlaceDraft
-from importers.writing.bulk import compute_hash, copy_rows
+from importers.writing.hashing import compute_hash
 from places.models import (
     Amenity,
     Campground,
@@ -52,11 +54,10 @@ def write_drafts(drafts: list[PlaceDraft]) -> list[str]:
     changed = [draft for draft in drafts if hashes[draft.id] != stored_hashes.get(draft.id)]
     changed_ids = [draft.id for draft in changed]
 
-    upsert_values(Place, [build_place_values(draft, hashes[draft.id]) for draft in changed])
+    upsert_rows(Place, [build_place_values(draft, hashes[draft.id]) for draft in changed], ["id"])
     for kind, model in DETAIL_MODELS.items():
-        upsert_values(
-            model, [build_detail_values(draft) for draft in changed if draft.kind == kind]
-        )
+        rows = [build_detail_values(draft) for draft in changed if draft.kind == kind]
+        upsert_rows(model, rows, ["place_id"])
 
     sites = [site for draft in changed for site in build_site_rows(draft)]
     Campsite.objects.filter(campground_id__in=changed_ids).delete()
@@ -70,21 +71,6 @@ def write_drafts(drafts: list[PlaceDraft]) -> list[str]:
     FactSource.objects.filter(place_id__in=hashes).delete()
     copy_rows(FactSource, (row for draft in drafts for row in build_source_rows(draft)))
     return changed_ids
-
-
-def upsert_values(model: type[models.Model], rows: list[dict[str, Any]]) -> None:
-    """Upsert the values in `rows` that are columns of `model`; the rest take their defaults."""
-    fields = model._meta.concrete_fields
-    columns = [field.attname for field in fields]
-    model._default_manager.bulk_create(
-        [
-            model(**{column: row[column] for column in columns if row.get(column) is not None})
-            for row in rows
-        ],
-        update_conflicts=True,
-        unique_fields=["pk"],
-        update_fields=[field.name for field in fields if not field.primary_key],
-    )
 
 
 def build_place_values(draft: PlaceDraft, content_hash: str) -> dict[str, Any]:
@@ -103,12 +89,15 @@ def build_place_values(draft: PlaceDraft, content_hash: str) -> dict[str, Any]:
     }
 
 
-def limit_vertex_count(geometry: GEOSGeometry) -> GEOSGeometry:
+def limit_vertex_count(geometry: BaseGeometry) -> BaseGeometry:
     simplified = geometry
     tolerance = INITIAL_TOLERANCE_DEGREES
-    while isinstance(geometry, MultiLineString) and simplified.num_coords > MAX_VERTEX_COUNT:
-        parts = [part.simplify(tolerance) for part in geometry]
-        simplified = MultiLineString(parts, srid=geometry.srid)
+    while (
+        isinstance(geometry, shapely.MultiLineString)
+        and shapely.count_coordinates(simplified) > MAX_VERTEX_COUNT
+    ):
+        parts = [part.simplify(tolerance, preserve_topology=False) for part in geometry.geoms]
+        simplified = shapely.MultiLineString([part.coords for part in parts])
         tolerance *= 1.25
     return simplified
 

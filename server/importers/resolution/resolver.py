@@ -2,17 +2,20 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from datetime import datetime
 
-from django.contrib.gis.geos import Point
 from django.db import connection, transaction
 from django.utils import timezone
+from shapely import Point
 
+from common.geometry import convert_to_shapely
 from importers.models import Correction, LinkCheck, SourceRecord
 from importers.resolution.corrections import parse_correction
 from importers.resolution.curated_rules import apply_curated_rules
 from importers.resolution.draft import AMENITY_PREFIX, PlaceDraft, Provenance
 from importers.resolution.park_facts import ParkIndex, apply_park_facts, find_places_in_parks
 from importers.resolution.place_writer import write_drafts
+from importers.source import COMMUNITY_PRIORITY
 from places.models import Place, PlaceKind
 from places.route_metrics import estimate_minutes, rate_difficulty
 from search.indexing import index_places
@@ -51,22 +54,23 @@ def resolve_in_batches(place_ids: set[str]) -> list[str]:
 def resolve_batch(place_ids: list[str]) -> list[str]:
     records_by_place = defaultdict(list)
     listed_records = SourceRecord.objects.filter(place_id__in=place_ids, is_listed=True)
-    for record in listed_records.order_by("source__priority", "-checked_at", "-id"):
+    for record in listed_records.select_related("source").order_by(
+        "source__priority", "-checked_at", "-id"
+    ):
         records_by_place[record.place_id].append(record)
     corrections_by_place = defaultdict(list)
     for correction in Correction.objects.filter(place_id__in=place_ids):
         corrections_by_place[correction.place_id].append(correction)
 
+    link_dates = dict(LinkCheck.objects.values_list("url", "checked_at"))
     drafts = [
         draft
         for place_id, records in records_by_place.items()
-        if (draft := merge_records(records, corrections_by_place[place_id]))
+        if (draft := merge_records(records, corrections_by_place[place_id], link_dates))
     ]
     parks = ParkIndex(drafts)
-    link_dates = dict(LinkCheck.objects.values_list("url", "checked_at"))
     for draft in drafts:
         derive_effort(draft)
-        apply_curated_rules(draft, link_dates)
         if park := parks.find_park(draft):
             apply_park_facts(draft, park)
 
@@ -78,16 +82,32 @@ def resolve_batch(place_ids: list[str]) -> list[str]:
     return [*write_drafts(drafts), *unlisted_ids]
 
 
-def merge_records(records: list[SourceRecord], corrections: list[Correction]) -> PlaceDraft | None:
+def merge_records(
+    records: list[SourceRecord],
+    corrections: list[Correction],
+    link_dates: dict[str, datetime | None],
+) -> PlaceDraft | None:
     """Return None if no source gives the place a position any longer."""
     primary = next((record for record in records if record.geometry is not None), None)
     if primary is None or primary.geometry is None:
         return None
     park_code = next((record.park_code for record in records if record.park_code), "")
     draft = PlaceDraft(
-        primary.place_id, primary.kind, primary.geometry, primary.state_code, park_code
+        primary.place_id,
+        primary.kind,
+        convert_to_shapely(primary.geometry),
+        primary.state_code,
+        park_code,
     )
     draft.sources["geometry"] = get_provenance(primary, "geometry")
+    apply_corrections(draft, corrections)
+    offer_records(draft, [row for row in records if row.source.priority < COMMUNITY_PRIORITY])
+    apply_curated_rules(draft, link_dates)
+    offer_records(draft, [row for row in records if row.source.priority >= COMMUNITY_PRIORITY])
+    return draft
+
+
+def apply_corrections(draft: PlaceDraft, corrections: list[Correction]) -> None:
     for correction in corrections:
         draft.offer_fact(
             correction.field,
@@ -101,12 +121,14 @@ def merge_records(records: list[SourceRecord], corrections: list[Correction]) ->
         )
     if "point" in draft.values and isinstance(draft.geometry, Point):
         draft.geometry, draft.sources["geometry"] = draft.get_point(), draft.sources["point"]
+
+
+def offer_records(draft: PlaceDraft, records: list[SourceRecord]) -> None:
     for record in records:
         amenities = record.facts.pop("amenities", {})
         amenity_facts = {AMENITY_PREFIX + name: status for name, status in amenities.items()}
         for name, value in (record.facts | amenity_facts).items():
             draft.offer_fact(name, value, get_provenance(record, name))
-    return draft
 
 
 def get_provenance(record: SourceRecord, fact_name: str) -> Provenance:

@@ -34,6 +34,7 @@ OFFICE_STATES = {
 PITCH_NUMBER_PATTERN = re.compile(
     r"[\s,-]*(\b(camp ?site|site|unit)\s*)?(#\s*|\b)[A-Z]?-?\d+[A-Z]?$", re.I
 )
+PITCH_SUFFIX_PATTERN = re.compile(r" (host campsite|campsite .+)$", re.I)
 PITCH_SPACING_M = 800
 MIN_DESCRIPTION_LENGTH = 40
 
@@ -65,7 +66,7 @@ def parse_site(feature: Feature, attribution: Attribution) -> PlaceRecord | Land
 
     campground_type = parse_type(subtype)
     if subtype.startswith("Campsite"):
-        name = PITCH_NUMBER_PATTERN.sub("", name)
+        name = PITCH_NUMBER_PATTERN.sub("", PITCH_SUFFIX_PATTERN.sub("", name))
     if not any(len(word) > 2 for word in build_match_key(name) - {"group", "host", "tent"}):
         if campground_type != CampgroundType.DISPERSED:
             raise RowError("pitch without a campground name")

@@ -20,7 +20,7 @@ from importers.records import (
     Supplement,
     parse_rows,
 )
-from importers.source import ImportContext, Scope, Source
+from importers.source import COMMUNITY_PRIORITY, ImportContext, Scope, Source
 from importers.sources.attributions import OPENSTREETMAP
 from importers.trails.assembly import assemble_trails
 from importers.trails.lines import OVERLAP_TOLERANCE_DEGREES, LineIndex
@@ -175,7 +175,7 @@ SOURCE = Source(
     "openstreetmap",
     OPENSTREETMAP,
     "Further trails, campgrounds, springs and towns, and dog and wheelchair tags",
-    90,
+    COMMUNITY_PRIORITY,
     read_items,
     fills_gaps_only=True,
 )

@@ -61,14 +61,14 @@ def cluster_segments(segments: Sequence[Segment], distance_m: float) -> list[lis
 def assemble_network(area: Area, segments: list[Segment]) -> Iterator[Item]:
     lines = [line for segment in segments for line in segment.lines]
     trailheads, destinations = load_landmarks(lines)
-    hikes = []
+    hikes_by_destination = defaultdict(list)
     if trailheads:
         destinations += read_destinations(lines)
         for result in derive_hikes(SegmentNetwork(segments), trailheads, destinations):
             if isinstance(result, Rejection):
                 yield result
             elif any(segment.is_managed for segment in result.segments):
-                hikes.append(result)
+                hikes_by_destination[build_match_key(result.destination_name)].append(result)
                 yield build_record(area, result)
 
     trailhead_index, connectors = TrailheadIndex(trailheads), ConnectorIndex(segments)
@@ -85,6 +85,7 @@ def assemble_network(area: Area, segments: list[Segment]) -> Iterator[Item]:
             if not routes:
                 yield Rejection(group[0].name, "stub or service path, drawn on the map only")
             for route in routes:
+                hikes = hikes_by_destination[build_match_key(route.name)]
                 if not any(is_part_of_hike(route, hike) for hike in hikes):
                     yield build_record(area, route)
 
@@ -119,10 +120,7 @@ def load_landmarks(lines: list[shapely.LineString]) -> tuple[list[Trailhead], li
 
 def is_part_of_hike(route: Route, hike: Route) -> bool:
     """Whether `route` is only the last stretch of `hike`, as Half Dome Trail is of Half Dome."""
-    return (
-        build_match_key(route.name) == build_match_key(hike.destination_name)
-        and LineIndex([hike.line]).measure_coverage(route.line) >= MIN_DUPLICATE_COVERAGE
-    )
+    return LineIndex([hike.line]).measure_coverage(route.line) >= MIN_DUPLICATE_COVERAGE
 
 
 def build_record(area: Area, route: Route) -> PlaceRecord:

@@ -58,13 +58,18 @@ def derive_hikes(
 
     approaches: dict[Destination, list[Approach]] = defaultdict(list)
     start_nodes = []
+    reached = list(end_nodes)
+    destination_tree = shapely.STRtree([network.project_geometry(end.geometry) for end in reached])
     for trailhead in trailheads:
         start_node, offset_m = network.find_nearest_node(trailhead.point)
         if offset_m > MAX_TRAILHEAD_OFFSET_M:
             continue
         start_nodes.append(start_node)
         paths = network.compute_paths(start_node, MAX_ONE_WAY_M)
-        for destination, nodes in end_nodes.items():
+        start_point = network.project_geometry(trailhead.point)
+        for index in destination_tree.query(start_point, "dwithin", MAX_ONE_WAY_M):
+            destination = reached[index]
+            nodes = end_nodes[destination]
             if np.isfinite((costs := paths.costs[nodes]).min()):
                 path = paths.trace_path(nodes[costs.argmin()])
                 approaches[destination].append(

@@ -16,9 +16,11 @@ from importers.records import MapLine
 from importers.report import ImportReport
 from importers.source import ImportContext
 from importers.trails.lines import OVERLAP_TOLERANCE_DEGREES, LineIndex
-from importers.writing.bulk import compute_hash
-from importers.writing.sourced_rows import BATCH_SIZE, can_remove
+from importers.writing.hashing import compute_hash
+from importers.writing.sourced_rows import can_remove
 from places.models import TrailSegment
+
+BATCH_SIZE = 500
 
 
 def load_preferred_lines(lines: list[MapLine], priority: int) -> LineIndex:

@@ -9,9 +9,9 @@ from importers.models import SourceRecord
 from importers.records import PlaceRecord, Supplement
 from importers.report import ImportReport
 from importers.source import ImportContext
-from importers.writing.bulk import compute_hash
+from importers.writing.hashing import compute_hash
 from importers.writing.matching import match_records
-from importers.writing.sourced_rows import upsert_rows
+from importers.writing.sourced_rows import write_sourced_rows
 
 MAX_SLUG_LENGTH = 60
 ID_HASH_LENGTH = 10
@@ -42,13 +42,8 @@ def write_place_records(
 
     rows = [build_record_row(record, place_ids[record.external_id]) for record in records]
     rows += map(build_supplement_row, supplements)
-    for row in rows:
-        row.source_id = source_key
-        row.source_name = context.attribution.name
-        row.source_url = row.source_url or context.attribution.url
-        row.checked_at = context.checked_at
     scope_filter = context.scope.build_filter("place__")
-    changed_ids = upsert_rows(stored_rows, rows, scope_filter, context, report)
+    changed_ids = write_sourced_rows(SourceRecord, source_key, rows, scope_filter, context, report)
     report.created_count -= len(matches)
     report.merged_count += len(matches)
     return set(stored_rows.filter(external_id__in=changed_ids).values_list("place_id", flat=True))
@@ -60,35 +55,35 @@ def create_place_id(source_key: str, record: PlaceRecord) -> str:
     return f"{slug}-{compute_hash([source_key, record.external_id])[:ID_HASH_LENGTH]}"
 
 
-def build_record_row(record: PlaceRecord, place_id: str) -> SourceRecord:
+def build_record_row(record: PlaceRecord, place_id: str) -> dict[str, Any]:
     facts = drop_unknown_values(dict(record.facts))
-    return SourceRecord(
-        external_id=record.external_id,
-        place_id=place_id,
-        kind=record.kind,
-        geometry=convert_to_geos(record.geometry),
-        state_code=record.state_code,
-        park_code=record.park_code,
-        facts=facts,
-        methods=record.methods,
-        source_url=record.url or record.facts.get("agency_url", ""),
-        content_hash=compute_hash(
+    return {
+        "external_id": record.external_id,
+        "place_id": place_id,
+        "kind": record.kind,
+        "geometry": convert_to_geos(record.geometry),
+        "state_code": record.state_code,
+        "park_code": record.park_code,
+        "facts": facts,
+        "methods": record.methods,
+        "source_url": record.url or record.facts.get("agency_url", ""),
+        "content_hash": compute_hash(
             [facts, record.methods, record.park_code, record.state_code], record.geometry.wkb
         ),
-    )
+    }
 
 
-def build_supplement_row(supplement: Supplement) -> SourceRecord:
+def build_supplement_row(supplement: Supplement) -> dict[str, Any]:
     facts = drop_unknown_values(dict(supplement.facts))
-    return SourceRecord(
-        external_id=supplement.place_id,
-        place_id=supplement.place_id,
-        kind=supplement.kind,
-        facts=facts,
-        methods={},
-        source_url=supplement.url,
-        content_hash=compute_hash([facts, supplement.url]),
-    )
+    return {
+        "external_id": supplement.place_id,
+        "place_id": supplement.place_id,
+        "kind": supplement.kind,
+        "facts": facts,
+        "methods": {},
+        "source_url": supplement.url,
+        "content_hash": compute_hash([facts, supplement.url]),
+    }
 
 
 def drop_unknown_values(values: dict[str, Any]) -> dict[str, Any]:

@@ -1,17 +1,14 @@
 """Upserts one source's rows by external id, and decides which missing rows to unlist."""
 
-from collections.abc import Sequence
-from typing import TypeVar
+from typing import Any
 
 from django.db.models import Q, QuerySet
 
-from importers.models import Landmark, SourceRecord
+from common.bulk import upsert_rows
+from importers.models import SourcedRow
 from importers.report import ImportReport
 from importers.source import ImportContext
 
-Row = TypeVar("Row", Landmark, SourceRecord)
-
-BATCH_SIZE = 500
 # A download that omits more of the stored rows than this is treated as incomplete.
 MAX_REMOVED_FRACTION = 0.1
 
@@ -22,53 +19,60 @@ def can_remove(missing_count: int, stored_count: int, context: ImportContext) ->
     return is_plausible or (context.remove_missing and missing_count < stored_count)
 
 
-def upsert_rows(
-    stored_rows: QuerySet[Row],
-    rows: Sequence[Row],
+def write_sourced_rows(
+    model: type[SourcedRow],
+    source_key: str,
+    rows: list[dict[str, Any]],
     scope_filter: Q,
     context: ImportContext,
     report: ImportReport,
-) -> list[str]:
+) -> set[str]:
     """Write `rows` and return the external ids whose content, date or listing changed."""
+    stored_rows = model._default_manager.filter(source_id=source_key)
     stored_versions = {
         external_id: version
         for external_id, *version in stored_rows.values_list(
             "external_id", "content_hash", "source_name", "is_listed", "checked_at"
         )
     }
-    changed_rows, redated_ids = [], []
+    changed_rows, redated_ids = [], set()
     for row in rows:
-        version = stored_versions.get(row.external_id)
-        if version is None:
+        *content, checked_at = stored_versions.get(row["external_id"], [None])
+        if not content:
             report.created_count += 1
             changed_rows.append(row)
-        elif version[:-1] != [row.content_hash, row.source_name, True]:
+        elif content != [row["content_hash"], context.attribution.name, True]:
             report.updated_count += 1
             changed_rows.append(row)
         else:
             report.unchanged_count += 1
-            if version[-1] != context.checked_at:
-                redated_ids.append(row.external_id)
+            if checked_at != context.checked_at:
+                redated_ids.add(row["external_id"])
 
-    fields = stored_rows.model._meta.concrete_fields
-    stored_rows.bulk_create(
-        changed_rows,
-        batch_size=BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["source", "external_id"],
-        update_fields=[field.name for field in fields if not field.primary_key],
-    )
+    for row in changed_rows:
+        row["source_id"] = source_key
+        row["source_name"] = context.attribution.name
+        row["source_url"] = row.get("source_url") or context.attribution.url
+        row["checked_at"] = context.checked_at
+    upsert_rows(model, changed_rows, ["source_id", "external_id"])
     stored_rows.filter(external_id__in=redated_ids).update(checked_at=context.checked_at)
 
-    listed_rows = stored_rows.filter(scope_filter, is_listed=True)
-    listed_ids = set(listed_rows.values_list("external_id", flat=True))
-    read_ids = {row.external_id for row in rows}
+    read_ids = {row["external_id"] for row in rows}
+    unlisted_ids = unlist_missing_rows(stored_rows.filter(scope_filter), read_ids, context, report)
+    return {row["external_id"] for row in changed_rows} | redated_ids | unlisted_ids
+
+
+def unlist_missing_rows(
+    stored_rows: QuerySet[SourcedRow],
+    read_ids: set[str],
+    context: ImportContext,
+    report: ImportReport,
+) -> set[str]:
+    listed_ids = set(stored_rows.filter(is_listed=True).values_list("external_id", flat=True))
+    # A row that has turned unusable keeps its last good values.
     missing_ids = listed_ids - read_ids - report.rejected_ids
-    if can_remove(len(missing_ids), len(listed_ids | read_ids), context):
-        report.removed_count += stored_rows.filter(external_id__in=missing_ids).update(
-            is_listed=False
-        )
-        redated_ids += missing_ids
-    else:
+    if not can_remove(len(missing_ids), len(listed_ids | read_ids), context):
         report.retained_count += len(missing_ids)
-    return [row.external_id for row in changed_rows] + redated_ids
+        return set()
+    report.removed_count += stored_rows.filter(external_id__in=missing_ids).update(is_listed=False)
+    return missing_ids

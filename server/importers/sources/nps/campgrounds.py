@@ -28,7 +28,9 @@ AMENITY_FIELDS = {
 }
 TOILET_AMENITIES = {"Flush": Amenity.FLUSH_TOILETS, "Vault": Amenity.VAULT_TOILETS}
 SPECIAL_RATE_PATTERN = re.compile(
-    r"discou|group|stock|horse|winter|non-peak|off.?season|shoulder|permit|hiker|bicycle", re.I
+    r"discou|(?<!non[ -])group|stock|horse|winter|non-peak|off.?season|shoulder|permit|hiker|"
+    r"bicycle",
+    re.I,
 )
 
 

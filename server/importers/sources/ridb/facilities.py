@@ -97,9 +97,10 @@ def describe_campground(
 
 def summarize_sites(facility: FacilitySites) -> Facts:
     sites, attributes = facility.sites, facility.attributes
-    rv_lengths_ft = (site["max_vehicle_ft"] for site in sites if site["kind"] in RV_KINDS)
+    rv_lengths_ft = (site.get("max_vehicle_ft") for site in sites if site.get("kind") in RV_KINDS)
     electric_flags = {
-        "electric" in site["hookups"] or (False if "electric" in site["absent_hookups"] else None)
+        "electric" in site.get("hookups", [])
+        or (False if "electric" in site.get("absent_hookups", []) else None)
         for site in sites
     }
     return {
@@ -109,7 +110,7 @@ def summarize_sites(facility: FacilitySites) -> Facts:
         "check_in_time": find_most_common_value(facility, "check_in_time"),
         "check_out_time": find_most_common_value(facility, "check_out_time"),
         "amenities": {
-            Amenity.PETS: summarize_flags({site["pets_allowed"] for site in sites}),
+            Amenity.PETS: summarize_flags({site.get("pets_allowed") for site in sites}),
             Amenity.ELECTRIC_HOOKUPS: summarize_flags(electric_flags),
             Amenity.FIRE_RINGS: summarize_flags(
                 {parse_flag(row.get("fire_ring")) for row in attributes}

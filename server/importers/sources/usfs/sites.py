@@ -28,8 +28,10 @@ ROAD_LABEL_PATTERN = re.compile(
     r"^[A-Z]*?(\d+[A-Z]?\d?)[ _-]?RD|^(?:FS ?)?(?:RD|ROAD|FSR|FR)[ .#]*(\d+[A-Z]?)\b|^(\d+) ?MM",
     re.I,
 )
-INVENTORY_LABEL_PATTERN = re.compile(r"fire prev|\bdisp\b|\bMM ?[\d.]|^(?!.*[a-z]{4})", re.I)
-NO_WATER_PATTERN = re.compile(r"^no\b|^not\b|not available|treated or filtered", re.I)
+INVENTORY_LABEL_PATTERN = re.compile(
+    r"fire prev|\bdisp\b|\bMM ?[\d.]|^(?!.*[a-z]{4})|^[a-z]+\d\S*$", re.I
+)
+NO_WATER_PATTERN = re.compile(r"\b(no|not)\b|non-?potable|treated or filtered", re.I)
 WATER_PATTERN = re.compile(r"^yes|potable|drinking water", re.I)
 SEASON_PATTERN = re.compile(r"summer|june|september|season", re.I)
 

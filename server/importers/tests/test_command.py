@@ -1,0 +1,80 @@
+import json
+import os
+from datetime import UTC, datetime
+
+import pytest
+from django.core.management import CommandError, call_command
+
+from importers.tasks import refresh_park_alerts
+from importers.tests.support import build_nps_park, list_place_names
+from places.models import FactSource, ParkAlert
+
+pytestmark = pytest.mark.django_db
+
+NPS_API_URL = "https://developer.nps.gov/api/v1"
+
+
+@pytest.fixture(autouse=True)
+def configure_nps_key(settings):
+    settings.NPS_API_KEY = "secret"
+
+
+@pytest.fixture
+def parks_path(tmp_path):
+    path = tmp_path / "parks.json"
+    path.write_text(json.dumps([build_nps_park(), build_nps_park(parkCode="lost", latitude="")]))
+    return path
+
+
+def test_prints_counts_and_rejection_reasons(parks_path, capsys):
+    call_command("import_places", "nps_parks", "--file", parks_path)
+
+    output = capsys.readouterr().out
+    assert "1 created, 0 updated, 0 merged" in output
+    assert "1 rejected: no coordinates (lost)" in output
+
+
+def test_old_file_keeps_its_own_date(parks_path):
+    saved_at = datetime(2024, 2, 1, tzinfo=UTC)
+    os.utime(parks_path, (saved_at.timestamp(),) * 2)
+
+    call_command("import_places", "nps_parks", "--file", parks_path)
+
+    assert FactSource.objects.get(field="geometry").checked_at == saved_at
+
+
+def test_failed_sources_do_not_stop_the_others(respx_mock):
+    respx_mock.get(f"{NPS_API_URL}/parks").respond(json={"total": "1", "data": [build_nps_park()]})
+    respx_mock.get().respond(503)
+
+    with pytest.raises(CommandError, match=r"failed sources: nps_alerts, .*ridb"):
+        call_command("import_places")
+
+    assert list_place_names() == ["Test National Park"]
+
+
+@pytest.mark.parametrize(
+    ("arguments", "expected_message"),
+    [
+        (["nps"], "unknown source 'nps'; choose from nps_parks"),
+        (["--state", "XX"], "expected a US state"),
+        (["--bbox=1,2,3"], "expected west,south,east,north"),
+        (["--bbox=-119,37,-120,38"], "west < east"),
+        (["ridb", "--file", "absent.zip"], "absent.zip does not exist"),
+        (["--file", __file__], "--file needs exactly one SOURCE"),
+        (["--checked-at", "2999-01-01"], "in the future"),
+    ],
+)
+def test_invalid_argument_is_explained(arguments, expected_message):
+    with pytest.raises(CommandError, match=expected_message):
+        call_command("import_places", *arguments)
+
+
+def test_worker_task_refreshes_park_alerts(import_json, respx_mock):
+    import_json("nps_parks", [build_nps_park()])
+    alert = {"parkCode": "test", "title": "Bridge out", "category": "Danger"}
+    respx_mock.get(f"{NPS_API_URL}/alerts").respond(json={"total": "1", "data": [alert]})
+
+    refresh_park_alerts(timestamp=0)
+
+    assert ParkAlert.objects.get().title == "Bridge out"
