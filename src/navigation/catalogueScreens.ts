@@ -1,6 +1,12 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
 
-import { PlaceMapScreen, PlaceScreen } from '@/features/place-details';
+import {
+  CampsiteScreen,
+  CampsitesScreen,
+  PlaceMapScreen,
+  PlaceScreen,
+  WaypointsScreen,
+} from '@/features/place-details';
 
 export const catalogueScreens = {
   Place: createNativeStackScreen({
@@ -10,4 +16,7 @@ export const catalogueScreens = {
     getId: ({ params }) => params.placeId,
   }),
   PlaceMap: { screen: PlaceMapScreen, linking: 'places/:placeId/map' },
+  Campsites: { screen: CampsitesScreen, linking: 'places/:placeId/sites' },
+  Campsite: { screen: CampsiteScreen, linking: 'places/:placeId/sites/:siteId' },
+  Waypoints: WaypointsScreen,
 };

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+
+const PLACE_NAMES = {
+  real: {
+    campground: 'Upper Pines Campground',
+    dispersed: 'Hells Half Acre Saddle',
+    park: 'Yosemite National Park',
+    longTrail: 'John Muir Trail',
+  },
+  demo: {
+    campground: 'Larkspur Meadow Campground',
+    dispersed: 'Sage Creek Bench',
+    park: 'Larkspur Basin Park',
+    longTrail: 'Larkspur Highline Trail',
+  },
+};
+
+async function scrollToSection(page: Page, name: string): Promise<void> {
+  await page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '120px';
+    heading.scrollIntoView();
+  });
+}
+
+test.beforeEach(({ app }) => app.launch('/search'));
+
+test('campground and campsite', async ({ app, page, stack, saveScreenshot }) => {
+  await app.openPlace(PLACE_NAMES[stack.dataset].campground, 'Campgrounds');
+  await saveScreenshot('campground');
+  await scrollToSection(page, 'Before you go');
+  await saveScreenshot('campground-facts');
+  await scrollToSection(page, 'Sites');
+  await app.getButton('Length').click();
+  await page.getByRole('checkbox', { name: '30 ft' }).click();
+  await saveScreenshot('campground-vehicle');
+  await app.getButton('Done').click();
+  await saveScreenshot('campground-sites');
+  await app.getButton(/^Show all \d+ sites/).click();
+  await saveScreenshot('campsite-list');
+  await app
+    .getButton(/Tent or RV/)
+    .first()
+    .click();
+  await saveScreenshot('campsite');
+});
+
+test('dispersed site', async ({ app, stack, saveScreenshot }) => {
+  await app.openPlace(PLACE_NAMES[stack.dataset].dispersed, 'Campgrounds');
+  await saveScreenshot('campground-dispersed');
+});
+
+test('park', async ({ app, page, stack, saveScreenshot }) => {
+  await app.openPlace(PLACE_NAMES[stack.dataset].park, 'Parks');
+  await saveScreenshot('park');
+  await scrollToSection(page, 'Campgrounds nearby');
+  await saveScreenshot('park-facts');
+});
+
+test('long trail', async ({ app, page, stack, saveScreenshot }) => {
+  await app.openPlace(PLACE_NAMES[stack.dataset].longTrail, 'Long trails');
+  await saveScreenshot('long-trail');
+  await scrollToSection(page, 'Along the trail');
+  await saveScreenshot('long-trail-waypoints');
+  await page.getByRole('checkbox', { name: /^Water/ }).click();
+  await app
+    .getButton(/Next water in/)
+    .nth(1)
+    .click();
+  await saveScreenshot('long-trail-timeline');
+});

@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ListGroup, ListRow, Section, Text } from '@/shared/components';
+import { createThemedStyles, radius, spacing } from '@/shared/design';
+import { formatCount } from '@/shared/format';
+import { useCanTransferLargeData } from '@/shared/network/connectionStore';
+
+import type { AgencyPhoto } from '../types';
+
+interface AgencyPhotosProps {
+  title: string;
+  photos: AgencyPhoto[];
+}
+
+/** A scrolling row of credited photos. It is absent when there are none. */
+export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
+  const styles = useStyles();
+  const canLoadPhotos = useCanTransferLargeData();
+  const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const shownPhotos = canLoadPhotos ? photos.filter(({ url }) => !failedUrls.includes(url)) : [];
+  if (photos.length === 0) return null;
+  return (
+    <Section title={title}>
+      {shownPhotos.length === 0 ? (
+        <ListGroup>
+          <ListRow
+            icon="image-multiple-outline"
+            tone="campground"
+            title={formatCount(photos.length, 'photo')}
+            subtitle={
+              canLoadPhotos ? 'Couldn’t load. Tap to try again.' : 'Waiting for Wi-Fi or cellular'
+            }
+            actionIcon="refresh"
+            onPress={canLoadPhotos ? () => setFailedUrls([]) : undefined}
+          />
+        </ListGroup>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.row}
+          contentContainerStyle={styles.rowContent}
+        >
+          {shownPhotos.map((photo, index) => (
+            <View key={`${photo.url}-${index}`} style={styles.figure}>
+              <Image
+                alt={photo.title || 'Photo'}
+                source={photo.url}
+                onError={() => setFailedUrls((urls) => [...urls, photo.url])}
+                style={styles.photo}
+              />
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                Photo: {photo.credit}
+              </Text>
+            </View>
+          ))}
+        </ScrollView>
+      )}
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  figure: { width: 272, gap: spacing.xs },
+  photo: { height: 190, borderRadius: radius.lg, backgroundColor: colors.hairline },
+}));

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Place } from '@/features/places';
+import { Icon, ListRow, Text } from '@/shared/components';
+import { createThemedStyles, radius } from '@/shared/design';
+import { joinDetails } from '@/shared/format';
+import { useUnits } from '@/shared/units';
+
+import { formatSiteFacts, formatSiteName, formatSiteType } from '../../services/campsites.service';
+import type { Campsite } from '../../types';
+
+export const SITE_ROW_INSET = 72;
+const MAX_TILE_CODE_LENGTH = 4;
+
+/** One site in a list, which opens its page. */
+export function SiteRow({ place, site }: { place: Place; site: Campsite }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const facts = formatSiteFacts(site, useUnits().unitSystem);
+  const type = formatSiteType(site);
+  const fitsTile = site.siteCode.length <= MAX_TILE_CODE_LENGTH;
+  return (
+    <ListRow
+      title={fitsTile && type ? type : formatSiteName(site)}
+      subtitle={fitsTile ? facts : joinDetails(type, facts)}
+      leading={
+        <View style={styles.tile}>
+          {fitsTile ? (
+            <Text variant="label" color="campground" maxFontSizeMultiplier={1.2}>
+              {site.siteCode}
+            </Text>
+          ) : (
+            <Icon name="tent" color="campground" />
+          )}
+        </View>
+      }
+      onPress={() => navigation.navigate('Campsite', { placeId: place.id, siteId: site.id })}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    width: 48,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.campgroundTint,
+  },
+}));

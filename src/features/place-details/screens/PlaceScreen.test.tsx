@@ -1,0 +1,97 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import type { Place } from '@/features/places';
+import {
+  buildCampgroundPlace,
+  buildCampsite,
+  buildParkPlace,
+  buildWaypoint,
+} from '@test/catalogueFactories';
+import { createTestServices } from '@test/createTestServices';
+import { buildFactSource, buildPlace } from '@test/placeFactories';
+import { renderApp } from '@test/renderApp';
+
+const PHOTO = { url: 'https://agency.example/1.jpg', title: 'Tent pad', credit: 'A. Ranger' };
+
+function renderPlace(place: Place, subpath = '') {
+  const services = createTestServices();
+  services.api.onGet(`/places/${place.id}/`).reply(200, place);
+  return renderApp(services, `places/${place.id}${subpath}`);
+}
+
+describe('campground', () => {
+  it('opens the booking page', async () => {
+    await renderPlace(buildCampgroundPlace({ bookingUrl: 'https://booking.example/7' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Book' }));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://booking.example/7');
+  });
+
+  it('shows a closure', async () => {
+    await renderPlace(buildCampgroundPlace({ closureText: 'Closed for season' }));
+
+    expect(await screen.findByText('Closed for season')).toBeOnTheScreen();
+  });
+
+  it('restores the sites when a filter without matches is cleared', async () => {
+    await renderPlace(buildCampgroundPlace({ sites: [buildCampsite({ kind: 'tent' })] }));
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'RV' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+
+    expect(screen.getByText('Tent only')).toBeOnTheScreen();
+  });
+});
+
+describe('campsite', () => {
+  it('distinguishes an absent hookup from an unknown one', async () => {
+    const site = buildCampsite({ absentHookups: ['electric'] });
+    await renderPlace(buildCampgroundPlace({ sites: [site] }), `/sites/${site.id}`);
+
+    expect(await screen.findByTestId('site-fact-Electric hookup')).toHaveTextContent(/No$/);
+    expect(screen.getByTestId('site-fact-Sewer hookup')).toHaveTextContent(/Not listed$/);
+  });
+
+  it('credits its photo', async () => {
+    const site = buildCampsite({ photos: [PHOTO] });
+    await renderPlace(buildCampgroundPlace({ sites: [site] }), `/sites/${site.id}`);
+
+    expect(await screen.findByText('Photo: A. Ranger')).toBeOnTheScreen();
+  });
+
+  it('says so when the site is no longer listed', async () => {
+    await renderPlace(buildCampgroundPlace(), '/sites/absent');
+
+    expect(await screen.findByText('This site isn’t listed')).toBeOnTheScreen();
+  });
+});
+
+describe('park', () => {
+  it('dials the park', async () => {
+    await renderPlace(buildParkPlace({ phone: '(209) 555-0100' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:2095550100');
+  });
+
+  it.each([
+    [/posted no alerts/, [buildFactSource({ field: 'alerts' })]],
+    [/no alert feed/, []],
+  ])('explains an empty alert list with %s', async (expectedText, sources) => {
+    await renderPlace({ ...buildParkPlace(), sources });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('long trail', () => {
+  it('marks a seasonal stream', async () => {
+    const waypoints = [buildWaypoint({ isSeasonal: true })];
+    await renderPlace(buildPlace({ kind: 'longtrail', longTrail: { waypoints } }));
+
+    expect(await screen.findByText('Seasonal, may be dry')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,96 @@
+import type { LonLat } from '@/shared/geo/coordinates';
+import { measureDistanceM } from '@/shared/geo/measurement';
+import { METERS_PER_MILE } from '@/shared/units';
+
+import type { Waypoint, WaypointCategory } from '../types';
+
+/** A longer stretch without a listed source is reported as missing data, not as a water carry. */
+const MAX_WATER_SPACING_M = 12 * METERS_PER_MILE;
+
+export interface RouteGap {
+  type: 'gap';
+  distanceM: number;
+  /** In a straight line. */
+  lengthM: number;
+}
+
+interface StretchWithoutWaterData {
+  type: 'noWaterData';
+  distanceM: number;
+  lengthM: number;
+}
+
+export interface WaypointEntry {
+  type: 'waypoint';
+  distanceM: number;
+  waypoint: Waypoint;
+  nextWater: { distanceM: number; isSeasonal: boolean; crossesGap: boolean } | null;
+}
+
+export type TimelineEntry = RouteGap | StretchWithoutWaterData | WaypointEntry;
+
+function measureLineM(line: LonLat[]): number {
+  return line.reduce(
+    (sum, position, index) => sum + measureDistanceM(line[index - 1] ?? position, position),
+    0,
+  );
+}
+
+/** Locates the breaks between `lines`, which are simplified and so shorter than `lengthM`. */
+export function findRouteGaps(lines: LonLat[][], lengthM: number): RouteGap[] {
+  if (lines.length < 2) return [];
+  const gaps: RouteGap[] = [];
+  let drawnLengthM = 0;
+  for (const [index, line] of lines.entries()) {
+    drawnLengthM += measureLineM(line);
+    const [from, to] = [line.at(-1), lines[index + 1]?.[0]];
+    if (from && to)
+      gaps.push({ type: 'gap', distanceM: drawnLengthM, lengthM: measureDistanceM(from, to) });
+  }
+  return gaps.map((gap) => ({ ...gap, distanceM: (gap.distanceM * lengthM) / drawnLengthM }));
+}
+
+/** Returns waypoints, gaps and stretches without water data in walking order. */
+export function buildTimeline(
+  waypoints: Waypoint[],
+  gaps: RouteGap[],
+  lengthM: number,
+): TimelineEntry[] {
+  const entries = waypoints.map((waypoint): WaypointEntry => ({
+    type: 'waypoint',
+    distanceM: waypoint.mileFromStart * METERS_PER_MILE,
+    waypoint,
+    nextWater: null,
+  }));
+  const waterEntries = entries.filter(({ waypoint }) => waypoint.category === 'water');
+  const stretches: StretchWithoutWaterData[] = [];
+  for (let index = 0; index <= waterEntries.length; index++) {
+    const [previous, next] = [waterEntries[index - 1], waterEntries[index]];
+    const [startM, endM] = [previous?.distanceM ?? 0, next?.distanceM ?? lengthM];
+    if (endM - startM > MAX_WATER_SPACING_M || waterEntries.length === 0) {
+      stretches.push({ type: 'noWaterData', distanceM: startM, lengthM: endM - startM });
+    } else if (previous && next) {
+      previous.nextWater = {
+        distanceM: endM - startM,
+        isSeasonal: next.waypoint.isSeasonal === true,
+        crossesGap: gaps.some(({ distanceM }) => distanceM >= startM && distanceM < endM),
+      };
+    }
+  }
+  return [...entries, ...stretches, ...gaps].sort(
+    (first, second) => first.distanceM - second.distanceM,
+  );
+}
+
+/** Keeps the entries of `categories`, or all of them when it is undefined. */
+export function filterTimeline(
+  timeline: TimelineEntry[],
+  categories: WaypointCategory[] | undefined,
+): TimelineEntry[] {
+  if (!categories) return timeline;
+  return timeline.filter(
+    (entry) =>
+      entry.type !== 'gap' &&
+      categories.includes(entry.type === 'waypoint' ? entry.waypoint.category : 'water'),
+  );
+}
