@@ -13,8 +13,13 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from typing import Any
 from urllib.parse import parse_qsl, urlsplit
 
+import django
+
 from dev.upstream_stub import hosts
 from dev.upstream_stub.messages import StubRequest, StubResponse
+
+# Host modules may read the catalogue.
+django.setup()
 
 HOST_MODULES = {
     module.name: importlib.import_module(f"{hosts.__name__}.{module.name}")
@@ -39,6 +44,10 @@ class StubRequestHandler(BaseHTTPRequestHandler):
         body = self.rfile.read(int(self.headers["Content-Length"]))
         state_by_host[self.path.removeprefix("/_state/")] = json.loads(body)
         self.write_response(StubResponse(status_code=204))
+
+    def do_POST(self) -> None:
+        """The dev panel posts, because a browser sends no cross-origin PUT without CORS."""
+        self.do_PUT()
 
     def write_response(self, response: StubResponse) -> None:
         self.send_response_only(response.status_code)

@@ -1,0 +1,27 @@
+{% load follower_page %}
+<section class="card">
+  <h2>Hazards on the route</h2>
+  {% for finding in hazards.findings %}
+    <p class="caution-text">
+      {% if finding.hazard.kind == "park_notice" %}
+        Park-wide: <strong>{{ finding.hazard.title }}</strong>
+      {% elif finding.hazard.kind == "weather" %}
+        <strong>{{ finding.hazard.title }}</strong>{% if finding.hazard.ends_at %} until {{ finding.hazard.ends_at|render_time }}{% endif %}
+      {% elif finding.route_distance_m is not None %}
+        Crosses the <strong>{{ finding.hazard.title }}</strong> perimeter at mile {{ finding.route_distance_m|format_miles }}
+      {% else %}
+        <strong>{{ finding.hazard.title }}</strong> is {{ finding.distance_m|format_miles }} mi away
+      {% endif %}
+    </p>
+  {% empty %}
+    <p>None reported by the sources that we could check.</p>
+  {% endfor %}
+  <div class="secondary">
+    {% for feed in hazards.feeds %}
+      <p>
+        {{ feed.name.label|lower|capfirst }}:
+        {% if feed.is_current %}{{ feed.source_name }}, {{ feed.checked_at|render_time }}{% else %}<strong class="caution-text">Couldn’t check</strong>{% endif %}
+      </p>
+    {% endfor %}
+  </div>
+</section>
