@@ -1,0 +1,1 @@
+export { SignInSheetHost } from './SignInSheet';

@@ -1,0 +1,3 @@
+import type { Place } from '@/features/places';
+
+export type ReviewedPlace = Pick<Place, 'id' | 'name'>;

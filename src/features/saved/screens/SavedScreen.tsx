@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { BookmarksSection } from '@/features/bookmarks';
+import { useOfflineSummary } from '@/features/offline';
+import { useUserMapsSummary } from '@/features/user-maps';
+import { useWatchesSummary } from '@/features/watches';
+import { Badge, ListGroup, ListRow, Screen, Section } from '@/shared/components';
+import { useSession } from '@/shared/sync';
+
+import { SyncStatusButton } from '../components/SyncStatusButton';
+
+/** The Saved tab. */
+export function SavedScreen(): ReactNode {
+  const navigation = useNavigation();
+  const session = useSession();
+  const { description: offlineDescription, progressPercent } = useOfflineSummary();
+  const userMapsSummary = useUserMapsSummary();
+  const { nextWatchText, activeCount } = useWatchesSummary();
+  return (
+    <Screen title="Saved" isTab headerActions={session && <SyncStatusButton />}>
+      <BookmarksSection />
+      <Section title="Your library">
+        <ListGroup>
+          <ListRow
+            icon="tray-arrow-down"
+            title="Offline"
+            subtitle={offlineDescription}
+            trailing={
+              progressPercent !== null && (
+                <Badge label={`${progressPercent}%`} icon="arrow-down" tone="secondary" />
+              )
+            }
+            onPress={() => navigation.navigate('Offline')}
+          />
+          <ListRow
+            icon="map-marker-multiple-outline"
+            tone="park"
+            title="My maps"
+            subtitle={userMapsSummary ?? 'Your markers, areas and photos'}
+            onPress={() => navigation.navigate('UserMaps')}
+          />
+          <ListRow
+            icon="bell-outline"
+            tone="campground"
+            title="Alerts"
+            subtitle={nextWatchText ?? 'Emails when a campsite opens'}
+            trailing={activeCount > 0 && <Badge label={`${activeCount} active`} tone="primary" />}
+            onPress={() => navigation.navigate('Alerts')}
+          />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}

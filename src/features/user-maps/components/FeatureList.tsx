@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { ListGroup, ListRow } from '@/shared/components';
+import { CardList } from '@/shared/components/CardList';
+import { compareByCreationTime, SyncBadge } from '@/shared/sync';
+import { useUnits } from '@/shared/units';
+
+import { describeGeometry, getFeatureTitle } from '../services/featureText.service';
+import type { MapFeature } from '../types';
+import { SHAPE_DISPLAY } from '../userMaps.config';
+
+interface FeatureListProps {
+  features: MapFeature[];
+  onSelect: (feature: MapFeature) => void;
+}
+
+/** A map's markers and areas, newest first. */
+export function FeatureList({ features, onSelect }: FeatureListProps): ReactNode {
+  const { unitSystem } = useUnits();
+  return (
+    <CardList
+      items={[...features].sort(compareByCreationTime).reverse()}
+      renderCard={(feature) => (
+        <ListGroup>
+          <ListRow
+            icon={SHAPE_DISPLAY[feature.geometry.type].icon}
+            tone="park"
+            title={getFeatureTitle(feature)}
+            subtitle={describeGeometry(feature.geometry, unitSystem)}
+            trailing={<SyncBadge record={feature} />}
+            onPress={() => onSelect(feature)}
+          />
+        </ListGroup>
+      )}
+    />
+  );
+}

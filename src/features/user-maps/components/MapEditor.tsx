@@ -1,0 +1,196 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAccountAction } from '@/features/auth';
+import { LocateButton, MapCanvas, type MapCanvasHandle, useHomeCamera } from '@/features/map';
+import { Button, Card, useConfirm } from '@/shared/components';
+import { ButtonRow } from '@/shared/components/ButtonRow';
+import { radius, shadows, spacing, useColors } from '@/shared/design';
+import { CONTIGUOUS_US_BOUNDS, type LonLat } from '@/shared/geo/coordinates';
+import { useLayoutSize } from '@/shared/hooks';
+import {
+  DISCARD_CHANGES_CONFIRMATION,
+  useLeaveConfirmation,
+} from '@/shared/hooks/useLeaveConfirmation';
+import { type MapPress, useServices } from '@/shared/services';
+import { saveMutations } from '@/shared/sync';
+
+import { DraftToolbar } from './DraftToolbar';
+import type { FeatureDetails } from './FeatureDetailsSheet';
+import { FeaturePreview } from './FeaturePreview';
+import { PanelHeader } from './PanelHeader';
+import {
+  applyPressToDraft,
+  buildDraftOverlays,
+  buildFeatureOverlays,
+  buildHighlightOverlay,
+  computeFeatureBounds,
+  findPressedUserFeature,
+} from '../services/featureOverlays.service';
+import {
+  convertToDraft,
+  createShapeDraft,
+  placePosition,
+  type ShapeDraft,
+} from '../services/shapeDraft.service';
+import type { FeatureGeometry, MapFeature } from '../types';
+
+const LOCATE_ZOOM = 14;
+const ESTIMATED_PANEL_HEIGHT = 68;
+const DISCARD_SHAPE_CONFIRMATION = {
+  ...DISCARD_CHANGES_CONFIRMATION,
+  message: 'What you drew hasn’t been saved.',
+};
+
+interface MapEditorProps {
+  mapId: string;
+  features: MapFeature[];
+  selectedId: string | undefined;
+  draft: ShapeDraft | null;
+  onSelect: (featureId: string | undefined) => void;
+  onDraftChange: (draft: ShapeDraft | null) => void;
+  onEditDetails: (feature: FeatureDetails) => void;
+}
+
+/** The topo map with a personal map's features, and the floating panel that edits them. */
+export function MapEditor({
+  mapId,
+  features,
+  selectedId,
+  draft,
+  onSelect,
+  onDraftChange,
+  onEditDetails,
+}: MapEditorProps): ReactNode {
+  const services = useServices();
+  const colors = useColors();
+  const confirm = useConfirm();
+  const runAction = useAccountAction();
+  const homeCamera = useHomeCamera();
+  const mapRef = useRef<MapCanvasHandle>(null);
+  const [panelSize, handlePanelLayout] = useLayoutSize();
+  const panelBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const selectedFeature = features.find(({ id }) => id === selectedId);
+  const hasUnsavedShape = draft !== null && draft.undoStack.length > 0;
+  useLeaveConfirmation(hasUnsavedShape, DISCARD_SHAPE_CONFIRMATION);
+
+  const draftFeatureId = draft?.featureId;
+  const featureOverlays = useMemo(
+    () =>
+      buildFeatureOverlays(
+        features.filter(({ id }) => id !== draftFeatureId),
+        colors,
+      ),
+    [features, draftFeatureId, colors],
+  );
+  const overlays = useMemo(() => {
+    if (draft) return [...featureOverlays, ...buildDraftOverlays(draft, colors)];
+    return [
+      ...featureOverlays,
+      selectedFeature && buildHighlightOverlay(selectedFeature.geometry, colors),
+    ];
+  }, [featureOverlays, draft, selectedFeature, colors]);
+  const [initialView] = useState(() =>
+    features.length > 0
+      ? { bounds: computeFeatureBounds(selectedFeature ? [selectedFeature] : features) }
+      : (homeCamera ?? { bounds: CONTIGUOUS_US_BOUNDS }),
+  );
+
+  const handleMapPress = (press: MapPress): void => {
+    if (draft) onDraftChange(applyPressToDraft(draft, press));
+    else onSelect(findPressedUserFeature(press)?.featureId);
+  };
+  const handleLocate = (center: LonLat): void => {
+    mapRef.current?.moveCamera({
+      center,
+      zoom: Math.max(mapRef.current.getCamera().zoom, LOCATE_ZOOM),
+    });
+    if (draft?.type === 'Point') onDraftChange(placePosition(draft, center));
+  };
+  const handleAddMarker = (): void => {
+    if (mapRef.current)
+      onDraftChange(createShapeDraft('Point', [mapRef.current.getCamera().center]));
+  };
+  const handleCancel = async (): Promise<void> => {
+    const needsConfirmation = hasUnsavedShape && draft.type === 'Polygon';
+    if (!needsConfirmation || (await confirm(DISCARD_SHAPE_CONFIRMATION))) onDraftChange(null);
+  };
+  const handleDone = (geometry: FeatureGeometry): void =>
+    runAction(async () => {
+      const target = { kind: 'mapFeature', id: draftFeatureId ?? randomUUID() } as const;
+      if (draftFeatureId) {
+        await saveMutations(services, { ...target, operation: 'update', fields: { geometry } });
+      } else {
+        const fields = { mapId, geometry, name: '', note: '', createdAt: new Date().toISOString() };
+        await saveMutations(services, { ...target, operation: 'create', fields });
+        onEditDetails({ id: target.id, ...fields });
+      }
+      onDraftChange(null);
+      onSelect(target.id);
+    });
+
+  return (
+    <>
+      <MapCanvas
+        ref={mapRef}
+        initialView={initialView}
+        overlays={overlays}
+        gestures="panAndZoom"
+        bottomInset={panelBottom + (panelSize?.height ?? ESTIMATED_PANEL_HEIGHT)}
+        buttons={<LocateButton onLocate={handleLocate} />}
+        onPress={handleMapPress}
+      />
+      <Card onLayout={handlePanelLayout} style={[styles.panel, { bottom: panelBottom }]}>
+        {draft && (
+          <DraftToolbar
+            draft={draft}
+            onChange={onDraftChange}
+            onCancel={handleCancel}
+            onDone={handleDone}
+          />
+        )}
+        {!draft && selectedFeature && (
+          <FeaturePreview
+            feature={selectedFeature}
+            onEditDetails={() => onEditDetails(selectedFeature)}
+            onEditShape={() => onDraftChange(convertToDraft(selectedFeature))}
+            onClose={() => onSelect(undefined)}
+          />
+        )}
+        {!draft && features.length === 0 && (
+          <PanelHeader
+            title="Make this map yours"
+            subtitle="Move the map to your spot, then mark it."
+          />
+        )}
+        {!draft && !selectedFeature && (
+          <ButtonRow>
+            <Button label="Add marker" icon="map-marker-plus" isCompact onPress={handleAddMarker} />
+            <Button
+              label="Draw area"
+              icon="vector-polygon"
+              emphasis="tonal"
+              isCompact
+              onPress={() => onDraftChange(createShapeDraft('Polygon'))}
+            />
+          </ButtonRow>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    maxHeight: '55%',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.xl,
+    ...shadows.floating,
+  },
+});

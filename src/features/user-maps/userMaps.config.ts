@@ -1,0 +1,12 @@
+import type { IconName } from '@/shared/components';
+
+import type { ShapeType } from './types';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_CORNER_COUNT = 200;
+
+export const SHAPE_DISPLAY: Record<ShapeType, { title: string; noun: string; icon: IconName }> = {
+  Point: { title: 'Marker', noun: 'marker', icon: 'map-marker' },
+  Polygon: { title: 'Area', noun: 'area', icon: 'vector-polygon' },
+};

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { CompactPlaceCard } from '@/features/places';
+import { Badge, Section } from '@/shared/components';
+import { formatCount } from '@/shared/format';
+import { measureDistanceM } from '@/shared/geo/measurement';
+import { useUnits } from '@/shared/units';
+
+import { useAlternativeCampgrounds } from '../hooks/useAvailability';
+import type { FilteredCampgroundProps } from '../types';
+
+const MAX_CARD_COUNT = 3;
+
+/** For a full campground, the nearby ones that fit the same nights and filter. */
+export function AlternativeCampgrounds({
+  place: origin,
+  siteFilter,
+}: FilteredCampgroundProps): ReactNode {
+  const navigation = useNavigation();
+  const { formatDistance } = useUnits();
+  const alternatives = useAlternativeCampgrounds(origin, siteFilter);
+  if (alternatives.length === 0) return null;
+  return (
+    <Section title="Nearby instead">
+      {alternatives.slice(0, MAX_CARD_COUNT).map(({ place, availableSiteCount }) => (
+        <CompactPlaceCard
+          key={place.id}
+          place={place}
+          subtitle={`${formatDistance(measureDistanceM([origin.lon, origin.lat], [place.lon, place.lat]))} away`}
+          badges={
+            availableSiteCount === null ? (
+              <Badge label="No reservations" />
+            ) : (
+              <Badge label={`${formatCount(availableSiteCount, 'site')} open`} tone="primary" />
+            )
+          }
+          onPress={() => navigation.navigate('Place', { placeId: place.id })}
+        />
+      ))}
+    </Section>
+  );
+}
