@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { test } from '../support/fixtures';
 
 const PLACE_NAMES = {
@@ -17,21 +15,14 @@ const PLACE_NAMES = {
   },
 };
 
-async function scrollToSection(page: Page, name: string): Promise<void> {
-  await page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '120px';
-    heading.scrollIntoView();
-  });
-}
-
 test.beforeEach(({ app }) => app.launch('/search'));
 
 test('campground and campsite', async ({ app, page, stack, saveScreenshot }) => {
   await app.openPlace(PLACE_NAMES[stack.dataset].campground, 'Campgrounds');
   await saveScreenshot('campground');
-  await scrollToSection(page, 'Before you go');
+  await app.scrollToHeading('Before you go');
   await saveScreenshot('campground-facts');
-  await scrollToSection(page, 'Sites');
+  await app.scrollToHeading('Sites');
   await app.getButton('Length').click();
   await page.getByRole('checkbox', { name: '30 ft' }).click();
   await saveScreenshot('campground-vehicle');
@@ -54,14 +45,14 @@ test('dispersed site', async ({ app, stack, saveScreenshot }) => {
 test('park', async ({ app, page, stack, saveScreenshot }) => {
   await app.openPlace(PLACE_NAMES[stack.dataset].park, 'Parks');
   await saveScreenshot('park');
-  await scrollToSection(page, 'Campgrounds nearby');
+  await app.scrollToHeading('Campgrounds nearby');
   await saveScreenshot('park-facts');
 });
 
 test('long trail', async ({ app, page, stack, saveScreenshot }) => {
   await app.openPlace(PLACE_NAMES[stack.dataset].longTrail, 'Long trails');
   await saveScreenshot('long-trail');
-  await scrollToSection(page, 'Along the trail');
+  await app.scrollToHeading('Along the trail');
   await saveScreenshot('long-trail-waypoints');
   await page.getByRole('checkbox', { name: /^Water/ }).click();
   await app

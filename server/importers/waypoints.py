@@ -1,5 +1,6 @@
 """Derives the waypoints of each long trail from the sourced landmarks near its line."""
 
+from collections import defaultdict
 from collections.abc import Iterator
 
 import numpy as np
@@ -28,7 +29,7 @@ WAYPOINT_RULES: dict[str, tuple[WaypointCategory, float]] = {
     LandmarkKind.TRAILHEAD: (WaypointCategory.BAILOUT, 800),
 }
 SEARCH_MARGIN_DEGREES = 0.2
-# Points of one category and name that lie closer along the trail than this are listed once.
+# Of the like points within this distance along the trail, only the nearest to it is listed.
 MIN_SPACING_MILES = 0.25
 
 
@@ -83,11 +84,12 @@ def derive_waypoints(trail: Place) -> Iterator[LongTrailPoint]:
     ).order_by("source__priority", "external_id")
     points = [build_waypoint(trail, landmark) for landmark in landmarks]
     locate_waypoints(line, points)
-    listed_miles: dict[tuple[str, frozenset[str]], list[float]] = {}
-    for landmark, point in zip(landmarks, points, strict=True):
+    listed_miles = defaultdict(list)
+    pairs = zip(landmarks, points, strict=True)
+    for landmark, point in sorted(pairs, key=lambda pair: pair[1].offset_m):
         if point.offset_m > WAYPOINT_RULES[landmark.kind][1]:
             continue
-        miles = listed_miles.setdefault((point.category, build_match_key(point.name)), [])
+        miles = listed_miles[landmark.kind, landmark.is_seasonal]
         if all(abs(mile - point.mile_from_start) >= MIN_SPACING_MILES for mile in miles):
             miles.append(point.mile_from_start)
             yield point

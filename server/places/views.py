@@ -1,5 +1,3 @@
-from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
@@ -12,7 +10,6 @@ from places.queries import get_detailed_places
 from places.serializers import DataSourceSerializer, PlaceSerializer
 
 
-@method_decorator(gzip_page, name="dispatch")
 class PlaceView(PublicAPIView):
     @extend_schema(operation_id="getPlace", responses={200: PlaceSerializer, 404: ErrorSerializer})
     def get(self, request: Request, place_id: str) -> Response:

@@ -1,5 +1,7 @@
 """Structures that the NPS API's parks and campgrounds share."""
 
+from itertools import islice
+
 from importers.normalization.text import (
     clean_text,
     clean_url,
@@ -48,6 +50,5 @@ def parse_fees(fees: list[ApiRow]) -> list[tuple[str, float]]:
 
 
 def format_fees(fees: list[tuple[str, float]]) -> str:
-    return "\n".join(
-        f"{title}: ${cost_usd:,.2f}".removesuffix(".00") for title, cost_usd in fees[:MAX_FEE_COUNT]
-    )
+    lines = (f"{title}: ${cost:,.2f}".removesuffix(".00") for title, cost in dict.fromkeys(fees))
+    return "\n".join(islice(lines, MAX_FEE_COUNT))
