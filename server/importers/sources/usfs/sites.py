@@ -29,7 +29,7 @@ ROAD_LABEL_PATTERN = re.compile(
     re.I,
 )
 INVENTORY_LABEL_PATTERN = re.compile(
-    r"fire prev|\bdisp\b|\bMM ?[\d.]|^(?!.*[a-z]{4})|^[a-z]+\d\S*$", re.I
+    r"fire prev|\bdisp\b|\bMM ?[\d.]|^(?!.*[a-z]{4})|^[a-z]+\d\S*$|^\d+[a-z]{4}", re.I
 )
 NO_WATER_PATTERN = re.compile(r"\b(no|not)\b|non-?potable|treated or filtered", re.I)
 WATER_PATTERN = re.compile(r"^yes|potable|drinking water", re.I)
