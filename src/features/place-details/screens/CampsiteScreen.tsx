@@ -10,16 +10,25 @@ import {
   PlacePicture,
   SourceCaption,
 } from '@/features/places';
+import {
+  AvailabilityStrip,
+  formatLivePrice,
+  SiteStatusBadge,
+  useSiteAvailability,
+} from '@/features/watches';
 import { Card, EmptyState, ListRow, Screen, Section, StatRow } from '@/shared/components';
 import { radius, spacing } from '@/shared/design';
-import { formatPrice } from '@/shared/format';
 import { useUnits } from '@/shared/units';
 
 import { AgencyPhotos } from '../components/AgencyPhotos';
 import { BookingBar } from '../components/CampgroundPage/BookingBar';
 import { CampsiteFacts } from '../components/CampgroundPage/CampsiteFacts';
 import { PlaceLoader } from '../components/PlaceLoader';
-import { formatSiteName, formatVehicleLength } from '../services/campsites.service';
+import {
+  formatSiteName,
+  formatSitePrice,
+  formatVehicleLength,
+} from '../services/campsites.service';
 
 /** One campsite with every field, its price and credited photos. */
 export function CampsiteScreen({
@@ -39,6 +48,7 @@ function formatLoop(loop: string): string {
 
 function CampsitePage({ place, siteId }: { place: Place; siteId: string }): ReactNode {
   const { unitSystem } = useUnits();
+  const availability = useSiteAvailability(place).get(siteId);
   const { campground } = place;
   const site = campground?.sites.find(({ id }) => id === siteId);
   if (!campground || !site) {
@@ -54,7 +64,10 @@ function CampsitePage({ place, siteId }: { place: Place; siteId: string }): Reac
   }
 
   const { priceUsd, maxVehicleFt, maxPeople } = site;
-  const priceSource = priceUsd === null ? undefined : findFactSource(place, 'sitePriceUsd');
+  const priceSource =
+    priceUsd === null || formatLivePrice(availability)
+      ? undefined
+      : findFactSource(place, 'sitePriceUsd');
   return (
     <Screen
       title={formatSiteName(site)}
@@ -65,12 +78,13 @@ function CampsitePage({ place, siteId }: { place: Place; siteId: string }): Reac
           title={place.name}
           subtitle={formatLoop(site.loop) || formatArea(place)}
           leading={<PlacePicture place={place} layout="square" style={styles.thumbnail} />}
+          trailing={<SiteStatusBadge availability={availability} />}
         />
         <Divider />
         <View style={styles.stats}>
           <StatRow
             stats={[
-              { label: 'Nightly fee', value: priceUsd === null ? null : formatPrice(priceUsd) },
+              { label: 'Nightly fee', value: formatSitePrice(site, availability) },
               {
                 label: 'Longest vehicle',
                 value: maxVehicleFt === null ? null : formatVehicleLength(maxVehicleFt, unitSystem),
@@ -79,6 +93,7 @@ function CampsitePage({ place, siteId }: { place: Place; siteId: string }): Reac
             ]}
           />
         </View>
+        <AvailabilityStrip place={place} siteFilter={{}} />
       </Card>
       <AgencyPhotos title="Photos of this site" photos={site.photos} />
       <Section title="Site details">

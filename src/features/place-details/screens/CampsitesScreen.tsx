@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findFactSource, type Place, SourceCaption } from '@/features/places';
+import { AvailabilityStrip, useSiteAvailability } from '@/features/watches';
 import { Screen, Text } from '@/shared/components';
 import { createThemedStyles, spacing } from '@/shared/design';
 import { formatCount } from '@/shared/format';
@@ -15,6 +16,7 @@ import { SiteFilterChips } from '../components/CampgroundPage/SiteFilterChips';
 import { SITE_ROW_INSET, SiteRow } from '../components/CampgroundPage/SiteRow';
 import { PlaceLoader } from '../components/PlaceLoader';
 import { useSelectedSites } from '../hooks/useSelectedSites';
+import { useSiteFilter } from '../store/siteFilterStore';
 
 /** Every site of a campground, with the filters. */
 export function CampsitesScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactNode {
@@ -29,21 +31,27 @@ function CampsiteList({ place }: { place: Place }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sites = useSelectedSites(place);
+  const [siteFilter] = useSiteFilter(place.id);
+  const availabilityBySite = useSiteAvailability(place);
   return (
     <Screen title={place.name} isScrollable={false}>
-      <SiteFilterChips placeId={place.id} />
+      <SiteFilterChips placeId={place.id} style={styles.chips} />
       <FlashList
         data={sites}
+        extraData={availabilityBySite}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <Text variant="bodyStrong" aria-live="polite">
-              {sites.length} of {formatCount(place.campground?.sites.length ?? 0, 'site')}
-            </Text>
-            <SourceCaption source={findFactSource(place, 'sites')} />
-          </View>
+          <>
+            <AvailabilityStrip place={place} siteFilter={siteFilter} />{' '}
+            <View style={styles.header}>
+              <Text variant="bodyStrong" aria-live="polite">
+                {sites.length} of {formatCount(place.campground?.sites.length ?? 0, 'site')}
+              </Text>
+              <SourceCaption source={findFactSource(place, 'sites')} />
+            </View>
+          </>
         }
         ListEmptyComponent={
           <View style={styles.header}>
@@ -52,7 +60,7 @@ function CampsiteList({ place }: { place: Place }): ReactNode {
         }
         renderItem={({ item }) => (
           <View style={styles.row}>
-            <SiteRow place={place} site={item} />
+            <SiteRow place={place} site={item} availability={availabilityBySite.get(item.id)} />
             <Divider style={styles.divider} />
           </View>
         )}
@@ -62,7 +70,8 @@ function CampsiteList({ place }: { place: Place }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  chips: { marginBottom: spacing.xs },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
   divider: { marginLeft: SITE_ROW_INSET },
 }));

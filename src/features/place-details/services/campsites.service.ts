@@ -1,4 +1,5 @@
 import type { SiteFilter } from '@/features/places';
+import { formatLivePrice, type SiteAvailability } from '@/features/watches';
 import { formatPrice, joinDetails } from '@/shared/format';
 import { METERS_PER_FOOT, type UnitSystem } from '@/shared/units';
 
@@ -42,9 +43,17 @@ export function formatSiteType({ isGroup, typeName, kind }: Campsite): string {
   return joinDetails(isGroup && 'Group', typeName, kind && SITE_KIND_LABELS[kind]);
 }
 
-/** "Up to 35 ft · Full hookups · Some shade · $26". Omits unknown facts. */
+/** The live price for the chosen nights, else the agency's fee for the site, else null. */
+export function formatSitePrice(
+  { priceUsd }: Campsite,
+  availability: SiteAvailability | undefined,
+): string | null {
+  return formatLivePrice(availability) ?? (priceUsd === null ? null : formatPrice(priceUsd));
+}
+
+/** "Up to 35 ft · Full hookups · Some shade". Omits unknown facts. */
 export function formatSiteFacts(site: Campsite, unitSystem: UnitSystem): string {
-  const { maxVehicleFt, hookups, shade, accessible, priceUsd } = site;
+  const { maxVehicleFt, hookups, shade, accessible } = site;
   return joinDetails(
     maxVehicleFt !== null && `Up to ${formatVehicleLength(maxVehicleFt, unitSystem)}`,
     hookups.length === HOOKUPS.length
@@ -52,6 +61,5 @@ export function formatSiteFacts(site: Campsite, unitSystem: UnitSystem): string 
       : hookups.length > 0 && `Hookups: ${hookups.join(', ')}`,
     shade && SHADE_LABELS[shade],
     accessible && 'Accessible',
-    priceUsd !== null && formatPrice(priceUsd),
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { CAMPGROUND_TYPE_LABELS, formatArea, type Place } from '@/features/places';
+import { AlternativeCampgrounds, AvailabilityStrip } from '@/features/watches';
 import { joinDetails } from '@/shared/format';
 
+import { useSiteFilter } from '../../store/siteFilterStore';
 import type { Campground } from '../../types';
 import { AboutSection } from '../AboutSection';
 import { AgencyPhotos } from '../AgencyPhotos';
@@ -23,13 +25,20 @@ interface CampgroundPageProps {
 /** The page of a campground or dispersed site. */
 export function CampgroundPage({ place, campground }: CampgroundPageProps): ReactNode {
   const { type, amenities, sites, photos } = campground;
+  const [siteFilter] = useSiteFilter(place.id);
   return (
     <PlacePage
       place={place}
       subtitle={joinDetails(type && CAMPGROUND_TYPE_LABELS[type], formatArea(place))}
-      summary={<CampgroundSummary place={place} campground={campground} />}
+      summary={
+        <>
+          <CampgroundSummary place={place} campground={campground} />
+          <AvailabilityStrip place={place} siteFilter={siteFilter} />
+        </>
+      }
       footer={<BookingBar place={place} campground={campground} />}
     >
+      <AlternativeCampgrounds place={place} siteFilter={siteFilter} />
       <AmenityGrid place={place} amenities={amenities} />
       {sites.length > 0 && <SitesSection place={place} />}
       <AgencyPhotos title="Photos" photos={photos} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findFactSource, type Place, SourceCaption } from '@/features/places';
+import { useSiteAvailability } from '@/features/watches';
 import { Button, ListGroup, Section, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatCount } from '@/shared/format';
@@ -18,6 +19,7 @@ const PREVIEW_SITE_COUNT = 5;
 export function SitesSection({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const sites = useSelectedSites(place);
+  const availabilityBySite = useSiteAvailability(place);
   return (
     <Section
       title="Sites"
@@ -35,7 +37,12 @@ export function SitesSection({ place }: { place: Place }): ReactNode {
       ) : (
         <ListGroup dividerInset={SITE_ROW_INSET}>
           {sites.slice(0, PREVIEW_SITE_COUNT).map((site) => (
-            <SiteRow key={site.id} place={place} site={site} />
+            <SiteRow
+              key={site.id}
+              place={place}
+              site={site}
+              availability={availabilityBySite.get(site.id)}
+            />
           ))}
         </ListGroup>
       )}
