@@ -44,9 +44,10 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
     }
     if route:
         place = share.place or Place()
-        context["hazards"] = build_hazard_report(
+        hazards = context["hazards"] = build_hazard_report(
             convert_to_geos(route), place.park_id, place.state_code
         )
+        context["are_hazard_feeds_current"] = all(feed.is_current for feed in hazards.feeds)
     if located_check_ins:
         context["position"] = describe_position(located_check_ins[0], route)
     if shapes := list_shapes(route, located_check_ins):

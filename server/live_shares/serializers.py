@@ -74,6 +74,10 @@ class LiveShareSerializer(serializers.ModelSerializer[LiveShare]):
             raise serializers.ValidationError("Choose a return time within a year.")
         return expected_return
 
+    def to_representation(self, instance: LiveShare) -> dict[str, Any]:
+        fields = super().to_representation(instance)
+        return {**fields, "plannedRoute": None} if instance.stopped_at else fields
+
     def update(self, instance: LiveShare, validated_data: dict[str, Any]) -> LiveShare:
         """Only the return time and the stop can change, and a stop is final."""
         if instance.stopped_at is None:
@@ -97,3 +101,8 @@ class CheckInSerializer(serializers.ModelSerializer[CheckIn]):
         model = CheckIn
         fields = ["shareId", "source", "kind", "message", "point", "accuracyM", "locatedAt", "at"]
         read_only_fields = ["source", "kind"]
+
+    def to_representation(self, instance: CheckIn) -> dict[str, Any]:
+        """After a stop, no response holds a share's locations, not even one to its owner."""
+        fields = super().to_representation(instance)
+        return {**fields, "point": None} if instance.share.stopped_at else fields

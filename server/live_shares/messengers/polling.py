@@ -1,8 +1,8 @@
 """Copies messenger feeds into check-ins, within the vendors' rate limits."""
 
 import logging
-import time
 from datetime import timedelta
+from time import sleep
 
 from django.contrib.gis.geos import Point
 from django.db import transaction
@@ -54,7 +54,7 @@ def poll_due_feeds(kind: str) -> None:
     feed_ids = due_shares.values_list("messenger_feed_id", flat=True)[:MAX_FEEDS_PER_RUN]
     for feed_id in dict.fromkeys(feed_ids):
         while not consume_quota(f"messenger:{kind}", 1, REQUEST_INTERVAL):
-            time.sleep(0.2)
+            sleep(0.2)
         if consume_quota(f"messenger:{kind}:{feed_id}", 1, FEED_INTERVAL):
             poll_feed(kind, str(feed_id))
 

@@ -14,7 +14,7 @@
       {% endif %}
     </p>
   {% empty %}
-    <p>None reported by the sources that we could check.</p>
+    {% if are_hazard_feeds_current %}<p>None reported by these sources.</p>{% endif %}
   {% endfor %}
   <div class="secondary">
     {% for feed in hazards.feeds %}

@@ -1,0 +1,176 @@
+from datetime import UTC, datetime
+
+import pytest
+from django.utils import timezone
+
+from live_shares.messengers.polling import poll_due_feeds
+from live_shares.models import CheckIn, LiveShare
+from live_shares.tests.conftest import START_TIME
+
+HOST_BY_KIND = {"inreach": "share.garmin.com", "spot": "api.findmespot.com"}
+
+
+def build_spot_feed(**fields):
+    message = {
+        "id": 1,
+        "messengerName": "Private Name",
+        "unixTime": START_TIME.timestamp(),
+        "messageType": "OK",
+        "messageContent": "Doing fine",
+        "latitude": 37.735,
+        "longitude": -119.55,
+    }
+    return {
+        "json": {"response": {"feedMessageResponse": {"messages": {"message": message | fields}}}}
+    }
+
+
+def build_inreach_feed(has_fix=True, is_in_emergency=False):
+    text = f"""<kml xmlns="http://www.opengis.net/kml/2.2"><Placemark>
+        <name>Private Name</name>
+        <TimeStamp><when>{START_TIME.isoformat()}</when></TimeStamp>
+        <ExtendedData>
+            <Data name="Valid GPS Fix"><value>{has_fix}</value></Data>
+            <Data name="In Emergency"><value>{is_in_emergency}</value></Data>
+            <Data name="Text"><value>Doing fine</value></Data>
+        </ExtendedData>
+        <Point><coordinates>-119.55,37.735,0</coordinates></Point>
+    </Placemark></kml>"""
+    return {"text": text}
+
+
+@pytest.fixture(autouse=True)
+def skip_sleep(monkeypatch, time_machine):
+    monkeypatch.setattr("live_shares.messengers.polling.sleep", time_machine.shift)
+
+
+@pytest.fixture
+def poll_feed(start_share, respx_mock, client):
+    """Start a share linked to a feed, poll it, and return the follower page."""
+
+    def get_page(kind, response):
+        respx_mock.get(host=HOST_BY_KIND[kind]).respond(**response)
+        page_path = start_share(messengerKind=kind, messengerFeedId="PrivateFeed")
+        poll_due_feeds(kind)
+        return client.get(page_path).text
+
+    return get_page
+
+
+@pytest.mark.parametrize(
+    ("kind", "response"), [("spot", build_spot_feed()), ("inreach", build_inreach_feed())]
+)
+def test_publishes_message_without_identifiers(poll_feed, kind, response):
+    page = poll_feed(kind, response)
+
+    assert "Doing fine" in page
+    assert "Private" not in page
+
+
+@pytest.mark.parametrize(
+    ("kind", "response"),
+    [
+        ("spot", build_spot_feed(latitude=-99999, longitude=-99999)),
+        ("inreach", build_inreach_feed(has_fix=False)),
+    ],
+)
+def test_keeps_message_without_its_bad_fix(poll_feed, kind, response):
+    poll_feed(kind, response)
+
+    assert CheckIn.objects.values_list("message", "point").get() == ("Doing fine", None)
+
+
+@pytest.mark.parametrize(
+    ("kind", "response", "expected_heading"),
+    [
+        ("spot", build_spot_feed(messageType="HELP"), "Your hiker asked for help"),
+        ("inreach", build_inreach_feed(is_in_emergency=True), "Your hiker sent an SOS"),
+    ],
+)
+def test_emergency_is_first_heading(poll_feed, kind, response, expected_heading):
+    assert poll_feed(kind, response).split("<h1>")[1].startswith(expected_heading)
+
+
+def test_stores_nothing_from_before_start(poll_feed):
+    poll_feed("spot", build_spot_feed(unixTime=START_TIME.timestamp() - 1))
+
+    assert not CheckIn.objects.exists()
+
+
+def test_drops_repeats(poll_feed, time_machine):
+    poll_feed("spot", build_spot_feed())
+
+    time_machine.shift(150)
+    poll_due_feeds("spot")
+
+    assert CheckIn.objects.count() == 1
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_call_count"), [(140, 1), (150, 2)])
+def test_waits_150_seconds_between_calls_to_one_feed(
+    poll_feed, start_share, respx_mock, time_machine, elapsed_s, expected_call_count
+):
+    poll_feed("spot", build_spot_feed())
+    start_share("second", messengerKind="spot", messengerFeedId="PrivateFeed")
+
+    time_machine.shift(elapsed_s)
+    poll_due_feeds("spot")
+
+    assert respx_mock.calls.call_count == expected_call_count
+
+
+def test_waits_2_seconds_between_feeds(poll_feed, start_share):
+    start_share("second", messengerKind="spot", messengerFeedId="SecondFeed")
+
+    poll_feed("spot", build_spot_feed())
+
+    first_time, second_time = sorted(share.messenger_polled_at for share in LiveShare.objects.all())
+    assert (second_time - first_time).total_seconds() >= 2
+
+
+def test_does_not_poll_stopped_share(start_share, respx_mock):
+    start_share(messengerKind="spot", messengerFeedId="Feed", stoppedAt=timezone.now())
+
+    poll_due_feeds("spot")
+
+    assert respx_mock.calls.call_count == 0
+
+
+@pytest.mark.parametrize(
+    ("kind", "response", "expected_status"),
+    [
+        ("inreach", {"content": b""}, "no_messages"),
+        ("inreach", {"status_code": 401}, "inaccessible"),
+        ("inreach", {"text": "<html></html>"}, "check_failed"),
+        ("inreach", {"text": '<!DOCTYPE kml [<!ENTITY a "b">]><kml>&a;</kml>'}, "check_failed"),
+        ("spot", {"json": {"response": {"errors": {"error": {"code": "E-0195"}}}}}, "no_messages"),
+        ("spot", {"json": {"response": {"errors": {"error": {"code": "E-0160"}}}}}, "inaccessible"),
+        ("spot", {"status_code": 503}, "check_failed"),
+    ],
+)
+def test_reports_feed_status_to_phone(poll_feed, owner, kind, response, expected_status):
+    poll_feed(kind, response)
+
+    assert owner.pull_records("liveShare")["hike"]["messengerStatus"] == expected_status
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_count", "expected_unlocated_count"),
+    [
+        ("garmin_inreach/track.kml", 135, 2),
+        ("garmin_inreach/three_devices.kml", 3, 0),
+        ("garmin_inreach/sos_nofix_waypoint.kml", 5, 2),
+        ("spot/messages.json", 24, 0),
+        ("spot/single_message_object.json", 1, 0),
+    ],
+)
+def test_reads_recording(
+    poll_feed, read_recording, time_machine, name, expected_count, expected_unlocated_count
+):
+    time_machine.move_to(datetime(2015, 1, 1, tzinfo=UTC))
+
+    page = poll_feed("spot" if "spot" in name else "inreach", {"content": read_recording(name)})
+
+    assert CheckIn.objects.count() == expected_count
+    assert CheckIn.objects.filter(point=None).count() == expected_unlocated_count
+    assert "Test Hiker" not in page
