@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -29,17 +30,44 @@ const config: ExpoConfig = {
       monochromeImage: `${ICON_DIRECTORY}/monochrome-icon.png`,
       backgroundColor: BRAND_COLOR,
     },
+    // expo-task-manager schedules persisted jobs, which crash without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // Expo's template and the libraries' Gradle dependencies declare these.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   plugins: [
     '@maplibre/maplibre-react-native',
+    '@react-native-community/datetimepicker',
     'expo-sqlite',
     [
       'expo-location',
       {
         locationWhenInUsePermission:
           'Tarnway shows where you are on the map and records the hikes you start.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Tarnway uses the camera for photos you add to a review or a map.',
+        photosPermission: 'Tarnway uses only the photos you choose for a review or a map.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: `${ICON_DIRECTORY}/monochrome-icon.png`, color: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       { image: `${ICON_DIRECTORY}/splash-icon.png`, imageWidth: 180, backgroundColor: BRAND_COLOR },
@@ -48,4 +76,18 @@ const config: ExpoConfig = {
   extra: { serverUrl },
 };
 
-export default config;
+/** expo-task-manager always adds the `fetch` background mode, which the app does not use. */
+const withoutBackgroundFetch: ConfigPlugin = (baseConfig) =>
+  withInfoPlist(baseConfig, (modConfig) => {
+    modConfig.modResults.UIBackgroundModes = ['location'];
+    return modConfig;
+  });
+
+/** expo-notifications always adds the push entitlement, but every notification here is local. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+
+export default withoutPushEntitlement(withoutBackgroundFetch(config));

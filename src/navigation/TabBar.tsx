@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ReturnBar, useRecordingState } from '@/features/recording';
 import { Icon, type IconName, Text, Touchable } from '@/shared/components';
 import { createThemedStyles, radius, spacing } from '@/shared/design';
 
@@ -13,8 +14,20 @@ const TAB_ICONS: Record<string, { normal: IconName; selected: IconName }> = {
   More: { normal: 'dots-horizontal', selected: 'dots-horizontal' },
 };
 
-/** The bottom tabs, with a pill behind the selected icon. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+/** The tabs, under a bar that returns to the hike in progress. That hike's screen hides both. */
+export function TabBar(props: BottomTabBarProps): ReactNode {
+  const { state, navigation } = props;
+  const hasRecording = useRecordingState(({ recording }) => recording !== null);
+  if (hasRecording && state.routes[state.index]?.name === 'Record') return null;
+  return (
+    <>
+      {hasRecording && <ReturnBar onPress={() => navigation.navigate('Record')} />}
+      <TabList {...props} />
+    </>
+  );
+}
+
+function TabList({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View

@@ -1,0 +1,94 @@
+import type { PickedFile, Services, StoredPath } from '@/shared/services';
+import { computeTrackStats } from '@/shared/track';
+
+import { hasDuplicateActivity, insertActivity } from './activity.repository';
+import { describeImportError, ImportError } from './importError';
+import { type ImportServices, type ImportSource, listImportSources } from './importSources.service';
+import { parseTrackFile } from '../parsers/trackFile.parser';
+import type { ImportResult } from '../types';
+
+const IMPORT_DIRECTORY = 'cache/import';
+
+export type FileSelection = {
+  /** Holds the copies of `files`. The import deletes it. */
+  directory: StoredPath;
+  files: PickedFile[];
+};
+
+export interface ImportProgress {
+  completedCount: number;
+  totalCount: number;
+  fileName: string;
+}
+
+export async function pickTrackFiles({ files, filePicker }: Services): Promise<FileSelection> {
+  // An import during which the app was killed has left its files behind.
+  await files.deleteDirectory(IMPORT_DIRECTORY);
+  const directory: StoredPath = `${IMPORT_DIRECTORY}/${Date.now()}`;
+  return { directory, files: await filePicker.pickFiles(directory) };
+}
+
+/** Stores all new tracks of one file, or none. Returns null for a file that is skipped. */
+async function importSource(
+  { database }: ImportServices,
+  source: ImportSource,
+): Promise<ImportResult | null> {
+  const result: ImportResult = {
+    fileName: source.fileName,
+    status: 'duplicate',
+    activityCount: 0,
+    reason: '',
+  };
+  try {
+    const tracks = parseTrackFile(source.fileName, await source.readBytes());
+    await database.runTransaction(async (transaction) => {
+      for (const { format, ...track } of tracks) {
+        const activity = {
+          ...track,
+          ...computeTrackStats(track.segments),
+          source: format,
+          trailId: null,
+          createdAtMs: Date.now(),
+        };
+        if (await hasDuplicateActivity(transaction, activity)) continue;
+        await insertActivity(transaction, activity);
+        result.activityCount++;
+        result.status = track.isPartial || result.status === 'partial' ? 'partial' : 'imported';
+      }
+    });
+    return result;
+  } catch (error) {
+    if (
+      source.isOptional &&
+      error instanceof ImportError &&
+      ['empty', 'unknown_format'].includes(error.code)
+    )
+      return null;
+    return { ...result, status: 'failed', activityCount: 0, reason: describeImportError(error) };
+  }
+}
+
+/** Imports one file at a time. Aborting `signal` stops before the next file and keeps the rest. */
+export async function importTrackFiles(
+  services: ImportServices,
+  { directory, files }: FileSelection,
+  signal: AbortSignal,
+  onProgress: (progress: ImportProgress) => void,
+): Promise<ImportResult[]> {
+  let sources: ImportSource[] = [];
+  for (const file of files)
+    sources = sources.concat(await listImportSources(services, file, signal));
+
+  const results: ImportResult[] = [];
+  for (const [index, source] of sources.entries()) {
+    onProgress({ completedCount: index, totalCount: sources.length, fileName: source.fileName });
+    // Parsing blocks the JavaScript thread, so rendering and touches get a turn before each file.
+    await new Promise((resolve) => setTimeout(resolve));
+    if (signal.aborted) break;
+    const result = await importSource(services, source);
+    if (result) results.push(result);
+  }
+  // If this fails, the next `pickTrackFiles` deletes the copies.
+  await services.files.deleteDirectory(directory).catch(() => undefined);
+  return results;
+}

@@ -1,0 +1,82 @@
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { buildTrackOverlay } from '@/features/activities';
+import {
+  buildRouteOverlay,
+  LayersButton,
+  LocateButton,
+  MapCanvas,
+  type MapCanvasHandle,
+  useHomeCamera,
+} from '@/features/map';
+import { useColors } from '@/shared/design';
+import { CONTIGUOUS_US_BOUNDS } from '@/shared/geo/coordinates';
+import { computeBounds } from '@/shared/geo/measurement';
+import { getTrackLines } from '@/shared/track';
+
+import type { MapInsets } from './MapFrame';
+import { usePositionTracking } from '../hooks/usePositionTracking';
+import { buildDeviationOverlay } from '../services/deviationOverlay.service';
+import { listSegments } from '../services/trackFilter.service';
+import { useRecordingState } from '../store/recordingStore';
+
+/** The route, the live track and the way back to the route, centered on the hiker until dragged. */
+export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
+  const colors = useColors();
+  const homeCamera = useHomeCamera();
+  const mapRef = useRef<MapCanvasHandle>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const routeLines = useRecordingState(({ route }) => route?.lines);
+  const lastNode = useRecordingState(({ track }) => track.lastNode);
+  const deviation = useRecordingState(({ guidance }) =>
+    guidance.isOffRoute ? guidance.deviation : null,
+  );
+  const setIsTracking = usePositionTracking(mapRef, {
+    isMapReady,
+    isOffRoute: deviation !== null,
+    centerOffsetPx: (bottomInset - topInset) / 2,
+  });
+  const [initialView] = useState(() =>
+    routeLines
+      ? { bounds: computeBounds({ type: 'MultiLineString', coordinates: routeLines }) }
+      : (homeCamera ?? { bounds: CONTIGUOUS_US_BOUNDS }),
+  );
+
+  const routeOverlay = useMemo(() => routeLines && buildRouteOverlay(routeLines), [routeLines]);
+  const trackOverlay = useMemo(
+    () => buildTrackOverlay(getTrackLines(listSegments(lastNode)), colors),
+    [lastNode, colors],
+  );
+  const overlays = useMemo(
+    () => [
+      routeOverlay,
+      trackOverlay,
+      deviation && buildDeviationOverlay(deviation, colors.caution),
+    ],
+    [routeOverlay, trackOverlay, deviation, colors],
+  );
+
+  return (
+    // The map reports a gesture only once it ends, by when a fix could have moved the camera.
+    <View onTouchMove={() => setIsTracking(false)} style={StyleSheet.absoluteFill}>
+      <MapCanvas
+        ref={mapRef}
+        initialView={initialView}
+        overlays={overlays}
+        topInset={topInset}
+        bottomInset={bottomInset}
+        buttons={
+          <>
+            <LayersButton mapRef={mapRef} />
+            <LocateButton onLocate={() => setIsTracking(true)} />
+          </>
+        }
+        onCameraChange={(_camera, isUserGesture) => {
+          setIsMapReady(true);
+          if (isUserGesture) setIsTracking(false);
+        }}
+      />
+    </View>
+  );
+}

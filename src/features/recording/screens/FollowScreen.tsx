@@ -1,0 +1,114 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useMemo, useRef } from 'react';
+
+import {
+  buildRouteOverlay,
+  LayersButton,
+  LocateButton,
+  MapCanvas,
+  type MapCanvasHandle,
+} from '@/features/map';
+import { Button, IconButton, StatRow, Text } from '@/shared/components';
+import { formatWalkingTime } from '@/shared/format';
+import { computeBounds } from '@/shared/geo/measurement';
+import type { PlannedRoute } from '@/shared/track';
+import { useUnits } from '@/shared/units';
+
+import { IdleGpsBadge } from '../components/GpsBadge';
+import { HeaderBar } from '../components/HeaderBar';
+import { MapFrame } from '../components/MapFrame';
+import { RouteLoader } from '../components/RouteLoader';
+import { useRecorderActions } from '../hooks/useRecorderActions';
+import { computeStandardMinutes } from '../services/finishEstimate.service';
+import { useRecordingState } from '../store/recordingStore';
+import type { RouteReference } from '../types';
+
+/** The whole route, before the hiker starts following it. */
+export function FollowScreen({ route: { params } }: StaticScreenProps<RouteReference>): ReactNode {
+  return (
+    <RouteLoader title="Follow" reference={params}>
+      {(route) => <RouteOverview route={route} />}
+    </RouteLoader>
+  );
+}
+
+function RouteOverview({ route }: { route: PlannedRoute }): ReactNode {
+  const navigation = useNavigation();
+  const mapRef = useRef<MapCanvasHandle>(null);
+  const { lines } = route;
+  const bounds = useMemo(
+    () => computeBounds({ type: 'MultiLineString', coordinates: lines }),
+    [lines],
+  );
+  const overlays = useMemo(() => [buildRouteOverlay(lines)], [lines]);
+  return (
+    <MapFrame
+      header={
+        <HeaderBar
+          title={route.name}
+          leadingButton={<IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
+          status={<IdleGpsBadge />}
+        />
+      }
+      panel={<FollowPanel route={route} />}
+      renderMap={(insets) => (
+        <MapCanvas
+          {...insets}
+          ref={mapRef}
+          initialView={{ bounds }}
+          overlays={overlays}
+          buttons={
+            <>
+              <LayersButton mapRef={mapRef} />
+              <LocateButton onLocate={(center) => mapRef.current?.moveCamera({ center })} />
+            </>
+          }
+        />
+      )}
+    />
+  );
+}
+
+function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
+  const navigation = useNavigation();
+  const { startHike, resumeHike, followRoute } = useRecorderActions();
+  const { formatDistance, formatHeight } = useUnits();
+  const isIdle = useRecordingState(({ recording }) => recording === null);
+  const { lengthM, gainM } = route;
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () =>
+      isIdle ? startHike(route) : (await resumeHike()) && followRoute(route),
+    onSuccess(hasStarted) {
+      if (hasStarted) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Record' }));
+    },
+  });
+  return (
+    <>
+      <StatRow
+        stats={[
+          { label: 'Distance', value: formatDistance(lengthM) },
+          { label: 'Gain', value: gainM === null ? null : formatHeight(gainM) },
+          {
+            label: 'Estimated time',
+            value:
+              gainM === null
+                ? null
+                : formatWalkingTime(computeStandardMinutes({ distanceM: lengthM, gainM })),
+          },
+        ]}
+      />
+      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.35}>
+        {isIdle
+          ? 'Tarnway records your hike and alerts you if you leave the route, even with the screen off.'
+          : 'Your hike in progress continues along this route.'}
+      </Text>
+      <Button
+        label={isIdle ? 'Start hike' : 'Follow this route'}
+        icon="navigation-variant"
+        isLoading={isPending}
+        onPress={() => mutate()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { getTimes } from 'suncalc';
+
+import type { LonLat } from '@/shared/geo/coordinates';
+
+const MINUTES_PER_KM = 12;
+const CLIMB_M_PER_MINUTE = 10;
+// The standard pace counts as this many observed minutes, which steadies the first estimates.
+const PRIOR_MINUTES = 15;
+// A night in camp or a shuttle ride with the timer running is not the hiker's pace.
+const MIN_PACE_RATIO = 0.4;
+const MAX_PACE_RATIO = 3;
+
+interface Effort {
+  distanceM: number;
+  gainM: number | null;
+}
+
+export function computeStandardMinutes({ distanceM, gainM }: Effort): number {
+  return (distanceM / 1000) * MINUTES_PER_KM + (gainM ?? 0) / CLIMB_M_PER_MINUTE;
+}
+
+/** Scales the standard time for `remaining` by how long `completed` took, breaks included. */
+export function estimateRemainingMinutes(
+  remaining: Effort,
+  completed: Effort,
+  elapsedS: number,
+): number {
+  const paceRatio =
+    (elapsedS / 60 + PRIOR_MINUTES) / (computeStandardMinutes(completed) + PRIOR_MINUTES);
+  return (
+    computeStandardMinutes(remaining) *
+    Math.min(Math.max(paceRatio, MIN_PACE_RATIO), MAX_PACE_RATIO)
+  );
+}
+
+/** Returns the day's sunset over a flat horizon, or null in polar day or night. */
+export function computeSunsetMs([lon, lat]: LonLat, nowMs: number): number | null {
+  return getTimes(new Date(nowMs), lat, lon).sunset?.getTime() ?? null;
+}

@@ -1,0 +1,296 @@
+import { Mutex } from 'async-mutex';
+
+import type { SqlExecutor } from '@/shared/database';
+import { getPreferencesStore, loadPreferences } from '@/shared/preferences/preferencesStore';
+import { type LocationFix, scopeToServices, type Services } from '@/shared/services';
+import { getPosition, type PlannedRoute, type TrackSegment } from '@/shared/track';
+
+import { FixLog } from './fixLog.service';
+import { prepareRoute } from './followedRoute.service';
+import {
+  advanceGuidance,
+  type Guidance,
+  INITIAL_GUIDANCE,
+  suspendGuidance,
+} from './guidance.service';
+import {
+  deleteRecording,
+  insertFixes,
+  readFixPage,
+  readRecording,
+  type StoredRecording,
+  writeRecording,
+} from './recording.repository';
+import {
+  closeInterval,
+  createRecording,
+  isRecording,
+  MAX_FIX_GAP_MS,
+  openInterval,
+  validateFix,
+} from './recordingRules.service';
+import { describeDeviation } from './recordingText.service';
+import { listSegments } from './trackFilter.service';
+import { getRecordingStore, IDLE_STATE, type RecordingState } from '../store/recordingStore';
+import type { ActivityDraft, RecordedFix, Recording } from '../types';
+
+// Bounds the work of each failed attempt while the disk stays full.
+const MAX_FIXES_PER_TRANSACTION = 100;
+
+/**
+ * The state machine of the hike in progress, shared by the screens and the background task.
+ * Operations run one at a time. A change whose write fails stays in memory and is written again
+ * with the next one, so a full disk stops neither the track nor the off-route alerts.
+ */
+class Recorder {
+  private readonly mutex = new Mutex();
+  private isLoaded = false;
+  private hasCheckedForInterruption = false;
+  private fixLog = new FixLog();
+  private unwrittenFixes: RecordedFix[] = [];
+  private unwrittenChanges: Partial<StoredRecording> = {};
+
+  constructor(private readonly services: Services) {}
+
+  /** Reconciles the stored recording with the location task. Call it when the app launches. */
+  restoreRecording(): Promise<void> {
+    return this.runOperation(async () => {
+      const { backgroundLocation } = this.services;
+      this.checkForInterruption((await backgroundLocation.isRunning()) ? Date.now() : Infinity);
+      if (!isRecording(this.state.recording)) await backgroundLocation.stopUpdates();
+    });
+  }
+
+  /** Rejects, leaving no recording, if the recording cannot be stored or location cannot start. */
+  startRecording(route: PlannedRoute | null): Promise<void> {
+    return this.runOperation(async () => {
+      if (this.state.recording) return;
+      const { backgroundLocation, database } = this.services;
+      const followedRoute = route && prepareRoute(route);
+      const recording = createRecording(route, Date.now());
+      await backgroundLocation.startUpdates();
+      try {
+        await database.runTransaction((transaction) =>
+          writeRecording(transaction, { recording, route }),
+        );
+      } catch (error) {
+        await backgroundLocation.stopUpdates();
+        throw error;
+      }
+      this.hasCheckedForInterruption = true;
+      this.setState({ recording, route: followedRoute });
+    });
+  }
+
+  pauseRecording(): Promise<void> {
+    return this.updateRecording(async (recording) => {
+      const endMs = Math.max(Date.now(), this.fixLog.getLastTimestampMs());
+      this.applyChanges({
+        recording: { ...closeInterval(recording, endMs), interruptedAtMs: null },
+      });
+      await this.updateGuidance(suspendGuidance(this.state.guidance));
+      await this.services.backgroundLocation.stopUpdates();
+    });
+  }
+
+  resumeRecording(): Promise<void> {
+    return this.updateRecording(async (recording) => {
+      await this.services.backgroundLocation.startUpdates();
+      this.applyChanges({
+        recording: { ...openInterval(recording, Date.now()), interruptedAtMs: null },
+      });
+    });
+  }
+
+  /** Changes the route that the recording follows; null stops following. */
+  setRoute(route: PlannedRoute | null): Promise<void> {
+    return this.updateRecording(async (recording) => {
+      this.setState({ route: route && prepareRoute(route) });
+      this.unwrittenChanges.route = route;
+      this.applyChanges({
+        recording: { ...recording, followTrailId: route?.trailId ?? recording.followTrailId },
+      });
+      await this.updateGuidance(INITIAL_GUIDANCE);
+    });
+  }
+
+  dismissInterruption(): Promise<void> {
+    return this.updateRecording(async (recording) =>
+      this.applyChanges({ recording: { ...recording, interruptedAtMs: null } }),
+    );
+  }
+
+  setAlertsMuted(isMuted: boolean): Promise<void> {
+    return this.updateRecording(() => this.updateGuidance({ ...this.state.guidance, isMuted }));
+  }
+
+  setActivityDraft(activityDraft: ActivityDraft): Promise<void> {
+    return this.updateRecording(async (recording) =>
+      this.applyChanges({ recording: { ...recording, activityDraft } }),
+    );
+  }
+
+  /** Handles a batch from the location task. Batches may arrive late, twice or out of order. */
+  addFixes(batch: LocationFix[]): Promise<void> {
+    return this.runOperation(async () => {
+      // When the system restarts the task by itself, recording continues after the gap.
+      const restartMs = batch
+        .filter(({ timestampMs }) => timestampMs > this.fixLog.getLastTimestampMs())
+        .reduce((minMs, { timestampMs }) => Math.min(minMs, timestampMs), Date.now());
+      const interruptedRecording = this.checkForInterruption(restartMs);
+      if (interruptedRecording)
+        this.applyChanges({ recording: openInterval(interruptedRecording, restartMs) });
+
+      const { recording, route, guidance } = this.state;
+      if (!isRecording(recording)) await this.services.backgroundLocation.stopUpdates();
+      if (!recording) return;
+
+      const fixes = batch.flatMap((fix) => validateFix(fix, recording, Date.now()) ?? []);
+      this.unwrittenFixes = this.unwrittenFixes.concat(fixes);
+      const positions = this.fixLog.addFixes(fixes).map(getPosition);
+      this.setState({ track: this.fixLog.track });
+      if (route && isRecording(recording))
+        await this.updateGuidance(
+          positions.reduce(
+            (previous, position) => advanceGuidance(previous, route.index, position),
+            guidance,
+          ),
+        );
+    });
+  }
+
+  /** Calls `saveTrack` and deletes the recording in one transaction. On failure it is kept. */
+  async finishRecording<Result>(
+    saveTrack: (
+      transaction: SqlExecutor,
+      recording: Recording,
+      segments: TrackSegment[],
+    ) => Promise<Result>,
+  ): Promise<Result> {
+    await this.pauseRecording();
+    return this.runOperation(async () => {
+      const { recording, track } = this.state;
+      if (!recording) throw new Error('finishRecording requires a recording in progress');
+      const result = await this.services.database.runTransaction(async (transaction) => {
+        await deleteRecording(transaction);
+        return saveTrack(transaction, recording, listSegments(track.lastNode));
+      });
+      this.fixLog = new FixLog();
+      this.clearUnwritten();
+      this.setState(IDLE_STATE);
+      return result;
+    });
+  }
+
+  discardRecording(): Promise<void> {
+    return this.finishRecording(async () => undefined);
+  }
+
+  private get state(): RecordingState {
+    return getRecordingStore(this.services).getState();
+  }
+
+  private setState(changes: Partial<RecordingState>): void {
+    getRecordingStore(this.services).setState(changes);
+  }
+
+  private applyChanges(changes: Partial<Omit<StoredRecording, 'route'>>): void {
+    Object.assign(this.unwrittenChanges, changes);
+    this.setState(changes);
+  }
+
+  private runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(async () => {
+      if (!this.isLoaded) await this.loadRecording();
+      try {
+        return await operation();
+      } finally {
+        await this.writeChanges();
+      }
+    });
+  }
+
+  private updateRecording(operation: (recording: Recording) => Promise<void>): Promise<void> {
+    return this.runOperation(async () => {
+      if (this.state.recording) await operation(this.state.recording);
+    });
+  }
+
+  private async loadRecording(): Promise<void> {
+    const { database } = this.services;
+    const { recording, route, guidance } = await readRecording(database);
+    // A headless launch skips the app's startup, and alerts use the units setting.
+    if (route) await loadPreferences(this.services);
+    let page: RecordedFix[];
+    do {
+      page = await readFixPage(database, this.fixLog.getLastTimestampMs());
+      this.fixLog.addFixes(page);
+    } while (page.length > 0);
+    this.setState({
+      recording,
+      route: route && prepareRoute(route),
+      guidance,
+      track: this.fixLog.track,
+    });
+    this.isLoaded = true;
+  }
+
+  /**
+   * Once per process: pauses and returns the recording if its fixes ended long before `activeMs`,
+   * the time from which the location task is known to be active.
+   */
+  private checkForInterruption(activeMs: number): Recording | null {
+    const { recording } = this.state;
+    const interval = recording?.intervals.at(-1);
+    if (this.hasCheckedForInterruption) return null;
+    this.hasCheckedForInterruption = true;
+    if (!recording || interval?.endMs !== null) return null;
+    const interruptedAtMs = Math.max(interval.startMs, this.fixLog.getLastTimestampMs());
+    if (activeMs - interruptedAtMs <= MAX_FIX_GAP_MS) return null;
+    this.applyChanges({
+      recording: { ...closeInterval(recording, interruptedAtMs), interruptedAtMs },
+      guidance: suspendGuidance(this.state.guidance),
+    });
+    return this.state.recording;
+  }
+
+  private async updateGuidance(guidance: Guidance): Promise<void> {
+    const previousAlertDistanceM = this.state.guidance.alertDistanceM;
+    this.applyChanges({ guidance });
+    if (guidance.alertDistanceM === previousAlertDistanceM) return;
+    const { routeAlerts } = this.services;
+    const { unitSystem } = getPreferencesStore(this.services).getState();
+    const request =
+      guidance.isOffRoute && guidance.deviation
+        ? routeAlerts.showAlert({
+            title: 'Off route',
+            body: describeDeviation(guidance.deviation, unitSystem),
+          })
+        : routeAlerts.dismissAlert();
+    await request.catch((error: unknown) => console.warn('Off-route alert failed', error));
+  }
+
+  private async writeChanges(): Promise<void> {
+    if (this.unwrittenFixes.length === 0 && Object.keys(this.unwrittenChanges).length === 0) return;
+    try {
+      do {
+        await this.services.database.runTransaction(async (transaction) => {
+          await insertFixes(transaction, this.unwrittenFixes.slice(0, MAX_FIXES_PER_TRANSACTION));
+          await writeRecording(transaction, this.unwrittenChanges);
+        });
+        this.unwrittenFixes.splice(0, MAX_FIXES_PER_TRANSACTION);
+      } while (this.unwrittenFixes.length > 0);
+      this.clearUnwritten();
+    } catch {
+      this.setState({ hasWriteFailed: true });
+    }
+  }
+
+  private clearUnwritten(): void {
+    this.unwrittenFixes = [];
+    this.unwrittenChanges = {};
+    this.setState({ hasWriteFailed: false });
+  }
+}
+
+export const getRecorder = scopeToServices((services) => new Recorder(services));

@@ -1,0 +1,88 @@
+import type { LocationFix } from '@/shared/services';
+import {
+  computeTrackStats,
+  type PlannedRoute,
+  type TrackSegment,
+  type TrackStats,
+} from '@/shared/track';
+
+import type { RecordedFix, Recording } from '../types';
+
+/** Fixes further apart in time than this are not joined by a line. */
+export const MAX_FIX_GAP_MS = 120_000;
+export const MAX_ACCURACY_M = 50;
+const MAX_ALTITUDE_ACCURACY_M = 30;
+const MAX_CLOCK_SKEW_MS = 600_000;
+
+function buildDefaultName(nowMs: number): string {
+  const hour = new Date(nowMs).getHours();
+  if (hour < 4 || hour >= 21) return 'Night hike';
+  if (hour < 12) return 'Morning hike';
+  return hour < 17 ? 'Afternoon hike' : 'Evening hike';
+}
+
+export function createRecording(route: PlannedRoute | null, nowMs: number): Recording {
+  return {
+    intervals: [{ startMs: nowMs, endMs: null }],
+    activityDraft: { name: route?.name ?? buildDefaultName(nowMs), notes: '' },
+    followTrailId: route?.trailId ?? null,
+    interruptedAtMs: null,
+  };
+}
+
+export function isRecording(recording: Recording | null): boolean {
+  return recording?.intervals.at(-1)?.endMs === null;
+}
+
+export function closeInterval(recording: Recording, timeMs: number): Recording {
+  const intervals = recording.intervals.map(({ startMs, endMs }) => ({
+    startMs,
+    endMs: endMs ?? Math.max(timeMs, startMs),
+  }));
+  return { ...recording, intervals };
+}
+
+export function openInterval(recording: Recording, startMs: number): Recording {
+  if (isRecording(recording)) return recording;
+  return { ...recording, intervals: [...recording.intervals, { startMs, endMs: null }] };
+}
+
+/** Returns the time on the timer, which excludes pauses. */
+export function computeElapsedS({ intervals }: Recording, nowMs: number): number {
+  return intervals.reduce(
+    (totalS, { startMs, endMs }) => totalS + Math.max((endMs ?? nowMs) - startMs, 0) / 1000,
+    0,
+  );
+}
+
+/** The duration is the timer's: a rest before Pause or Stop adds no point to take it from. */
+export function computeRecordingStats(recording: Recording, segments: TrackSegment[]): TrackStats {
+  return { ...computeTrackStats(segments), durationS: computeElapsedS(recording, Date.now()) };
+}
+
+/** Returns null for a fix that is inaccurate, at 0,0, or timed outside the recording's intervals. */
+export function validateFix(
+  fix: LocationFix,
+  { intervals }: Recording,
+  nowMs: number,
+): RecordedFix | null {
+  const { lon, lat, timestampMs, accuracyM, altitudeM, altitudeAccuracyM, speedMps } = fix;
+  const intervalIndex = intervals.findLastIndex(
+    ({ startMs, endMs }) =>
+      timestampMs >= startMs && timestampMs <= (endMs ?? nowMs + MAX_CLOCK_SKEW_MS),
+  );
+  const hasValidPosition = Math.abs(lon) <= 180 && Math.abs(lat) < 90 && (lon !== 0 || lat !== 0);
+  const isAccurate = accuracyM !== null && accuracyM <= MAX_ACCURACY_M;
+  if (intervalIndex === -1 || !hasValidPosition || !isAccurate) return null;
+  // Android reports a missing altitude as exactly 0.
+  const hasAltitude = Boolean(altitudeM) && (altitudeAccuracyM ?? 0) <= MAX_ALTITUDE_ACCURACY_M;
+  return {
+    timestampMs,
+    intervalIndex,
+    lon,
+    lat,
+    altitudeM: hasAltitude ? altitudeM : null,
+    accuracyM,
+    speedMps,
+  };
+}

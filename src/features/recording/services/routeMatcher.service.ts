@@ -1,0 +1,92 @@
+// A route may pass a position several times, in both directions. This is an online Viterbi
+// search: it keeps a hypothesis for every pass and direction, and charges each for how badly it
+// explains the hiker's movement. Costs are in meters.
+import type { LonLat } from '@/shared/geo/coordinates';
+import { measureDistanceM } from '@/shared/geo/measurement';
+
+import type { RouteCandidate } from './routeIndex.service';
+
+// Costs accumulate once per step rather than per fix, so that noise at rest is no evidence.
+const STEP_M = 15;
+// Walking against a hypothesis costs it 2 per meter, so a turn is recognized within 50 m.
+const JUMP_COST = 80;
+const DIRECTION_CHANGE_COST = 10;
+// Among jumps, the shorter is preferred.
+const JUMP_COST_PER_ROUTE_LENGTH = 10;
+const REVERSE_COST_PER_STEP = 2;
+const FREE_OFFSET_M = 4;
+// The hiker is assumed to start near the beginning and to walk forward.
+const INITIAL_COST_PER_ROUTE_LENGTH = 200;
+const INITIAL_REVERSE_COST = 150;
+const MAX_HYPOTHESIS_COUNT = 16;
+
+export interface RouteMatch {
+  /** Measured in the direction of travel: from the route's end if `isReversed`. */
+  progressM: number;
+  isReversed: boolean;
+}
+
+interface Hypothesis extends RouteMatch {
+  cost: number;
+}
+
+export interface MatcherState {
+  /** The best match for the latest position. */
+  match: RouteMatch;
+  /** The hypotheses at `stepPosition`, best first. */
+  hypotheses: Hypothesis[];
+  stepPosition: LonLat;
+  /** The sum of all steps. */
+  traveledM: number;
+}
+
+function computeTransitionCost(
+  from: RouteMatch,
+  to: RouteMatch,
+  movedM: number,
+  lengthM: number,
+): number {
+  const mismatchM = Math.abs(to.progressM - from.progressM - movedM);
+  const jumpCost = JUMP_COST + (JUMP_COST_PER_ROUTE_LENGTH * mismatchM) / lengthM;
+  return from.isReversed === to.isReversed
+    ? Math.min(mismatchM, jumpCost)
+    : jumpCost + DIRECTION_CHANGE_COST;
+}
+
+/** Returns the state after the hiker has moved to `position`, which has `candidates`. */
+export function matchPosition(
+  state: MatcherState | null,
+  position: LonLat,
+  candidates: RouteCandidate[],
+  lengthM: number,
+): MatcherState | null {
+  const movedM = state ? measureDistanceM(state.stepPosition, position) : 0;
+  const computePathCost = (match: RouteMatch): number => {
+    if (!state)
+      return (
+        (INITIAL_COST_PER_ROUTE_LENGTH * match.progressM) / lengthM +
+        (match.isReversed ? INITIAL_REVERSE_COST : 0)
+      );
+    const costs = state.hypotheses.map(
+      (from) => from.cost + computeTransitionCost(from, match, movedM, lengthM),
+    );
+    return Math.min(...costs) + (match.isReversed ? REVERSE_COST_PER_STEP : 0);
+  };
+
+  const hypotheses = candidates
+    .flatMap(({ distanceAlongM, offsetM }) =>
+      [
+        { progressM: distanceAlongM, isReversed: false },
+        { progressM: lengthM - distanceAlongM, isReversed: true },
+      ].map((match) => ({
+        ...match,
+        cost: computePathCost(match) + Math.max(offsetM - FREE_OFFSET_M, 0),
+      })),
+    )
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, MAX_HYPOTHESIS_COUNT);
+  const [match] = hypotheses;
+  if (!match) return state;
+  if (state && movedM < STEP_M) return { ...state, match };
+  return { match, hypotheses, stepPosition: position, traveledM: (state?.traveledM ?? 0) + movedM };
+}

@@ -1,0 +1,35 @@
+import type { RouteSection } from '@/shared/track';
+
+/** A period between a start or resume and a pause. */
+export interface RecordingInterval {
+  startMs: number;
+  /** Null while recording. */
+  endMs: number | null;
+}
+
+export interface ActivityDraft {
+  name: string;
+  notes: string;
+}
+
+/** The hike in progress, from its start until it is saved or discarded. */
+export interface Recording {
+  intervals: RecordingInterval[];
+  activityDraft: ActivityDraft;
+  followTrailId: string | null;
+  /** When fixes stopped because the process ended. Null once the user has responded. */
+  interruptedAtMs: number | null;
+}
+
+/** A location fix that passed validation. */
+export interface RecordedFix {
+  timestampMs: number;
+  intervalIndex: number;
+  lon: number;
+  lat: number;
+  altitudeM: number | null;
+  accuracyM: number;
+  speedMps: number | null;
+}
+
+export type RouteReference = { placeId: string; section?: RouteSection } | { activityId: string };

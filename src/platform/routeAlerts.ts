@@ -1,0 +1,32 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import * as Notifications from 'expo-notifications';
+
+import type { RouteAlerts } from '@/shared/services';
+
+const CHANNEL_ID = 'off-route';
+const NOTIFICATION_ID = 'off-route';
+
+export const routeAlerts: RouteAlerts = {
+  async requestPermission() {
+    // Android 13 shows the prompt only once a channel exists.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Off-route alerts',
+      importance: Notifications.AndroidImportance.HIGH,
+      vibrationPattern: [0, 600, 250, 600, 250, 600],
+    });
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+  // The system drops the notification in the foreground, and the haptic in the background.
+  async showAlert(alert) {
+    await Promise.all([
+      notificationAsync(NotificationFeedbackType.Error),
+      Notifications.scheduleNotificationAsync({
+        identifier: NOTIFICATION_ID,
+        content: { ...alert, sound: true },
+        trigger: { channelId: CHANNEL_ID },
+      }),
+    ]);
+  },
+  dismissAlert: () => Notifications.dismissNotificationAsync(NOTIFICATION_ID),
+};

@@ -1,0 +1,5 @@
+export * from './elevationGain';
+export * from './gpxWriter';
+export * from './plannedRoute';
+export * from './trackStats';
+export * from './types';
