@@ -16,19 +16,18 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
-// A global Buffer, which Hermes lacks, makes this library mistake Expo's TextDecoder for Node's.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const { Buffer } = globalThis;
-  Object.assign(globalThis, { Buffer: undefined });
-  const encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  Object.assign(globalThis, { Buffer });
-  return encoding;
-});
 // The test renderer performs no layout.
 jest.mock('@/shared/hooks/useLayoutSize', () => {
   const size = { width: 390, height: 300 };
   return { useLayoutSize: () => [size, () => undefined] };
 });
+
+// @exodus/bytes detects the platform once. A global Buffer, which Hermes lacks, would make it
+// mistake Expo's UTF-8-only TextDecoder for Node's.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/base64.js');
+globalThis.Buffer = nodeBuffer;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -2,15 +2,15 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildTrackOverlay } from '@/features/activities';
+import { HazardMap } from '@/features/hazards';
+import { LiveShareButton } from '@/features/live-share';
 import {
   buildRouteOverlay,
-  LayersButton,
   LocateButton,
-  MapCanvas,
   type MapCanvasHandle,
   useHomeCamera,
 } from '@/features/map';
-import { useColors } from '@/shared/design';
+import { spacing, useColors } from '@/shared/design';
 import { CONTIGUOUS_US_BOUNDS } from '@/shared/geo/coordinates';
 import { computeBounds } from '@/shared/geo/measurement';
 import { getTrackLines } from '@/shared/track';
@@ -18,8 +18,11 @@ import { getTrackLines } from '@/shared/track';
 import type { MapInsets } from './MapFrame';
 import { usePositionTracking } from '../hooks/usePositionTracking';
 import { buildDeviationOverlay } from '../services/deviationOverlay.service';
+import { convertToSharedRoute } from '../services/plannedRoute.service';
 import { listSegments } from '../services/trackFilter.service';
 import { useRecordingState } from '../store/recordingStore';
+
+const SCALE_AND_CREDIT_HEIGHT = 56;
 
 /** The route, the live track and the way back to the route, centered on the hiker until dragged. */
 export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
@@ -27,7 +30,8 @@ export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
   const homeCamera = useHomeCamera();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [isMapReady, setIsMapReady] = useState(false);
-  const routeLines = useRecordingState(({ route }) => route?.lines);
+  const hasRecording = useRecordingState(({ recording }) => recording !== null);
+  const route = useRecordingState((state) => state.route);
   const lastNode = useRecordingState(({ track }) => track.lastNode);
   const deviation = useRecordingState(({ guidance }) =>
     guidance.isOffRoute ? guidance.deviation : null,
@@ -38,12 +42,12 @@ export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
     centerOffsetPx: (bottomInset - topInset) / 2,
   });
   const [initialView] = useState(() =>
-    routeLines
-      ? { bounds: computeBounds({ type: 'MultiLineString', coordinates: routeLines }) }
+    route
+      ? { bounds: computeBounds({ type: 'MultiLineString', coordinates: route.lines }) }
       : (homeCamera ?? { bounds: CONTIGUOUS_US_BOUNDS }),
   );
 
-  const routeOverlay = useMemo(() => routeLines && buildRouteOverlay(routeLines), [routeLines]);
+  const routeOverlay = useMemo(() => route && buildRouteOverlay(route.lines), [route]);
   const trackOverlay = useMemo(
     () => buildTrackOverlay(getTrackLines(listSegments(lastNode)), colors),
     [lastNode, colors],
@@ -60,23 +64,27 @@ export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
   return (
     // The map reports a gesture only once it ends, by when a fix could have moved the camera.
     <View onTouchMove={() => setIsTracking(false)} style={StyleSheet.absoluteFill}>
-      <MapCanvas
+      <HazardMap
         ref={mapRef}
         initialView={initialView}
         overlays={overlays}
         topInset={topInset}
         bottomInset={bottomInset}
-        buttons={
-          <>
-            <LayersButton mapRef={mapRef} />
-            <LocateButton onLocate={() => setIsTracking(true)} />
-          </>
-        }
+        buttons={<LocateButton onLocate={() => setIsTracking(true)} />}
         onCameraChange={(_camera, isUserGesture) => {
           setIsMapReady(true);
           if (isUserGesture) setIsTracking(false);
         }}
       />
+      {hasRecording && (
+        <View style={[styles.shareButton, { bottom: bottomInset + SCALE_AND_CREDIT_HEIGHT }]}>
+          <LiveShareButton route={route && convertToSharedRoute(route)} />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  shareButton: { position: 'absolute', left: spacing.md },
+});

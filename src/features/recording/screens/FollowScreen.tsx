@@ -2,13 +2,9 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useRef } from 'react';
 
-import {
-  buildRouteOverlay,
-  LayersButton,
-  LocateButton,
-  MapCanvas,
-  type MapCanvasHandle,
-} from '@/features/map';
+import { HazardMap, PlaceHazardNotice } from '@/features/hazards';
+import { useLiveShareOffer } from '@/features/live-share';
+import { buildRouteOverlay, LocateButton, type MapCanvasHandle } from '@/features/map';
 import { Button, IconButton, StatRow, Text } from '@/shared/components';
 import { formatWalkingTime } from '@/shared/format';
 import { computeBounds } from '@/shared/geo/measurement';
@@ -20,7 +16,7 @@ import { HeaderBar } from '../components/HeaderBar';
 import { MapFrame } from '../components/MapFrame';
 import { RouteLoader } from '../components/RouteLoader';
 import { useRecorderActions } from '../hooks/useRecorderActions';
-import { computeStandardMinutes } from '../services/finishEstimate.service';
+import { convertToSharedRoute } from '../services/plannedRoute.service';
 import { useRecordingState } from '../store/recordingStore';
 import type { RouteReference } from '../types';
 
@@ -53,17 +49,12 @@ function RouteOverview({ route }: { route: PlannedRoute }): ReactNode {
       }
       panel={<FollowPanel route={route} />}
       renderMap={(insets) => (
-        <MapCanvas
+        <HazardMap
           {...insets}
           ref={mapRef}
           initialView={{ bounds }}
           overlays={overlays}
-          buttons={
-            <>
-              <LayersButton mapRef={mapRef} />
-              <LocateButton onLocate={(center) => mapRef.current?.moveCamera({ center })} />
-            </>
-          }
+          buttons={<LocateButton onLocate={(center) => mapRef.current?.moveCamera({ center })} />}
         />
       )}
     />
@@ -75,12 +66,17 @@ function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
   const { startHike, resumeHike, followRoute } = useRecorderActions();
   const { formatDistance, formatHeight } = useUnits();
   const isIdle = useRecordingState(({ recording }) => recording === null);
-  const { lengthM, gainM } = route;
+  const offerLiveShare = useLiveShareOffer();
+  const { lengthM, gainM, trailId } = route;
+  const sharedRoute = convertToSharedRoute(route);
+  const { estMinutes } = sharedRoute;
   const { mutate, isPending } = useMutation({
     mutationFn: async () =>
       isIdle ? startHike(route) : (await resumeHike()) && followRoute(route),
     onSuccess(hasStarted) {
-      if (hasStarted) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Record' }));
+      if (!hasStarted) return;
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Record' }));
+      offerLiveShare(sharedRoute);
     },
   });
   return (
@@ -91,13 +87,11 @@ function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
           { label: 'Gain', value: gainM === null ? null : formatHeight(gainM) },
           {
             label: 'Estimated time',
-            value:
-              gainM === null
-                ? null
-                : formatWalkingTime(computeStandardMinutes({ distanceM: lengthM, gainM })),
+            value: estMinutes === null ? null : formatWalkingTime(estMinutes),
           },
         ]}
       />
+      {trailId !== null && <PlaceHazardNotice placeId={trailId} />}
       <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.35}>
         {isIdle
           ? 'Tarnway records your hike and alerts you if you leave the route, even with the screen off.'

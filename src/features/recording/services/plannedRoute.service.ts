@@ -1,4 +1,5 @@
 import { readActivity } from '@/features/activities';
+import type { SharedRoute } from '@/features/live-share';
 import { loadPlace, type Place } from '@/features/places';
 import { getQueryClient, type Schemas } from '@/shared/api';
 import { joinDetails } from '@/shared/format';
@@ -14,6 +15,7 @@ import {
 import { METERS_PER_MILE } from '@/shared/units';
 
 import type { RouteReference } from '../types';
+import { computeStandardMinutes } from './finishEstimate.service';
 
 type LongTrailPoint = Schemas['LongTrailPoint'];
 
@@ -48,6 +50,17 @@ function convertPlaceToRoute({ id, name, geometry, trail, longTrail }: Place): P
     profile,
     waypoints: longTrail?.waypoints.map(convertToWaypoint) ?? [],
   };
+}
+
+export function convertToSharedRoute({
+  name,
+  trailId,
+  lines,
+  lengthM,
+  gainM,
+}: PlannedRoute): SharedRoute {
+  const estMinutes = gainM === null ? null : computeStandardMinutes({ distanceM: lengthM, gainM });
+  return { name, placeId: trailId, lines, estMinutes };
 }
 
 /** Resolves to null if `reference` names something that has no route. */
