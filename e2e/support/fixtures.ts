@@ -40,7 +40,13 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
   saveScreenshot: ({ page, map, fontScale }, provide, { project }) =>
     provide(async (name) => {
       await page.waitForFunction(() =>
-        [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+        [...document.images].every(
+          (image) =>
+            image.complete ||
+            !image.checkVisibility() ||
+            image.getBoundingClientRect().top > innerHeight ||
+            image.getBoundingClientRect().left > innerWidth,
+        ),
       );
       await map.waitUntilIdle();
       if (fontScale !== 1) await page.evaluate(applyFontScale, fontScale);

@@ -46,16 +46,16 @@ function createPinSprite(
 ): Sprite {
   return {
     name,
-    width: 58,
+    width: 59,
     height: 46,
-    labelBox: [35, 4, 43, 34],
+    labelBox: [35, 0, 43, 46],
     draw(context) {
       context.save();
       context.shadowColor = 'rgba(16, 20, 17, 0.35)';
       context.shadowBlur = 3 * context.getTransform().a;
       context.shadowOffsetY = context.getTransform().a;
       context.fillStyle = pillColor;
-      context.fill(new Path2D('M19 4H43A11 15 0 0 1 43 34H25L19 41L13 32.7A15 15 0 0 1 19 4Z'));
+      context.fill(new Path2D('M19 4H43A12 15 0 0 1 43 34H25L19 41L13 32.7A15 15 0 0 1 19 4Z'));
       context.restore();
       context.fillStyle = discColor;
       context.beginPath();

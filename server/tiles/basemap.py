@@ -14,7 +14,7 @@ from pmtiles.tile import find_tile as find_directory_entry
 from shapely.geometry.base import BaseGeometry
 
 from common.geometry import Bounds
-from tiles.grid import Tile
+from tiles.grid import Tile, iterate_tiles
 
 
 class BasemapArchive:
@@ -57,17 +57,22 @@ def read_basemap_tile(tile: Tile) -> bytes:
 
 
 def read_basemap_geometries(layer: str, bounds: Bounds, zoom: int) -> list[BaseGeometry]:
-    """Return the single-part EPSG:3857 geometries of `layer` within the EPSG:3857 `bounds`."""
-    if not settings.BASEMAP_ARCHIVE:
+    """Return the single-part EPSG:3857 geometries of `layer` in the tiles over `bounds`."""
+    # Tiles are decoded one by one, because GDAL scans a whole zoom level to open an archive.
+    return [
+        geometry
+        for tile in iterate_tiles(bounds, zoom)
+        if (content := read_basemap_tile(tile))
+        for geometry in decode_layer(content, tile, layer)
+    ]
+
+
+@lru_cache(maxsize=256)
+def decode_layer(content: bytes, tile: Tile, layer: str) -> list[BaseGeometry]:
+    try:
+        _, _, geometries, _ = pyogrio.raw.read(
+            content, layer=layer, columns=[], Z=tile.zoom, X=tile.x, Y=tile.y
+        )
+    except pyogrio.errors.DataLayerError:  # The tile has no such layer.
         return []
-    header = open_archive(settings.BASEMAP_ARCHIVE).header
-    if zoom < header["min_zoom"]:
-        return []
-    _, _, geometries, _ = pyogrio.raw.read(
-        settings.BASEMAP_ARCHIVE,
-        layer=layer,
-        bbox=bounds,
-        columns=[],
-        ZOOM_LEVEL=min(zoom, header["max_zoom"]),
-    )
     return list(shapely.get_parts(shapely.from_wkb(geometries)))

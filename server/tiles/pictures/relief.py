@@ -9,7 +9,7 @@ from PIL import Image, ImageColor, ImageDraw
 from rasterio.enums import Resampling
 from scipy.ndimage import gaussian_filter, uniform_filter
 
-from common.geometry import WORLD_WIDTH_M, Bounds
+from common.geometry import TO_WEB_MERCATOR, WORLD_WIDTH_M, Bounds
 from tiles.basemap import read_basemap_geometries
 from tiles.elevation import read_elevation_grid
 from tiles.pictures.framing import PictureLayout, Projection
@@ -56,19 +56,20 @@ def render_relief(
 
 def blend_color(colors: Grid, color: str, opacity: Grid) -> Grid:
     rgb = np.array(ImageColor.getrgb(color), np.float32)
-    return (colors + (rgb - colors) * opacity[..., np.newaxis]).astype(np.float32)
+    return colors + (rgb - colors) * opacity[..., np.newaxis].astype(np.float32)
 
 
 def shade_terrain(grid: Grid, column_width: float, row_height: float) -> Grid:
     """Return RGB by elevation, lit from the west-northwest."""
     lowest_m, highest_m = np.percentile(grid[::8, ::8], [2, 99.8])
-    height_fraction = (grid - lowest_m) / max((highest_m - lowest_m) * 1.15, MIN_COLOR_RANGE_M)
+    height_fraction = (grid - lowest_m) / max((highest_m - lowest_m) * 1.3, MIN_COLOR_RANGE_M)
     stops = np.linspace(0, 1, len(ELEVATION_COLORS))
     ramp = np.array([ImageColor.getrgb(color) for color in ELEVATION_COLORS])
-    colors = np.dstack([np.interp(height_fraction, stops, channel) for channel in ramp.T])
+    channels = [np.interp(height_fraction, stops, channel).astype(np.float32) for channel in ramp.T]
+    colors = np.dstack(channels)
 
     south_slope, east_slope = np.gradient(gaussian_filter(grid, 0.8), row_height, column_width)
-    illumination = np.tanh(1.7 * (0.9 * east_slope + 0.25 * south_slope))
+    illumination = np.tanh(2.1 * (0.9 * east_slope + 0.25 * south_slope))
     steepness = np.tanh(np.hypot(east_slope, south_slope))
     shadow_opacity = 0.58 * np.maximum(-illumination, 0) + 0.2 * steepness
     lit_colors = blend_color(colors, HIGHLIGHT_COLOR, 0.26 * np.maximum(illumination, 0))
@@ -79,6 +80,7 @@ def draw_water_mask(bounds: Bounds, width: int, height: int) -> Grid:
     """Return the opacity of lakes and streams over `bounds`."""
     west, south, east, north = bounds
     zoom = min(int(math.log2(WORLD_WIDTH_M / (east - west))) + 2, 13)
+    degree_bounds = TO_WEB_MERCATOR.transform_bounds(*bounds, direction="INVERSE")
     # Drawn at twice the size, because ImageDraw does not antialias.
     mask = Image.new("L", (width * 2, height * 2))
     draw = ImageDraw.Draw(mask)
@@ -87,9 +89,9 @@ def draw_water_mask(bounds: Bounds, width: int, height: int) -> Grid:
     def convert_to_pixels(line: shapely.Geometry) -> list[float]:
         return list(((shapely.get_coordinates(line) - (west, north)) * scale).ravel())
 
-    for stream in read_basemap_geometries("waterway", bounds, zoom):
-        draw.line(convert_to_pixels(stream), fill=130, width=3)
-    for lake in read_basemap_geometries("water", bounds, zoom):
+    for stream in read_basemap_geometries("waterway", degree_bounds, zoom):
+        draw.line(convert_to_pixels(stream), fill=170, width=3)
+    for lake in read_basemap_geometries("water", degree_bounds, zoom):
         for ring_index, ring in enumerate(shapely.get_rings(lake)):
             draw.polygon(convert_to_pixels(ring), fill=240 if ring_index == 0 else 0)
     return np.asarray(mask.reduce(2), np.float32) / np.float32(255)

@@ -8,7 +8,7 @@ from numpy.typing import NDArray
 from PIL import Image, ImageDraw
 
 from common.geometry import TO_WEB_MERCATOR
-from places.models import Place, PlaceKind
+from places.models import Place, PlaceKind, RouteType
 from tiles.elevation import sample_elevations
 from tiles.pictures.framing import (
     PictureLayout,
@@ -36,7 +36,7 @@ def render_place_picture(place: Place, layout: PictureLayout) -> bytes:
     projection = fit_route_projection(place, parts, layout)
     picture = render_relief(projection, layout, float(np.vstack(parts)[:, 2].mean()))
     if picture is not None:
-        route_layer = draw_route(parts, projection, layout)
+        route_layer = draw_route(parts, place.trail.route_type, projection, layout)
         picture.paste(route_layer, mask=route_layer)
     return encode_picture(picture)
 
@@ -61,7 +61,7 @@ def encode_picture(picture: Image.Image | None) -> bytes:
 
 
 def draw_route(
-    parts: list[NDArray[np.float64]], projection: Projection, layout: PictureLayout
+    parts: list[NDArray[np.float64]], route_type: str, projection: Projection, layout: PictureLayout
 ) -> Image.Image:
     size = (layout.width * SUPERSAMPLING_FACTOR, layout.height * SUPERSAMPLING_FACTOR)
     layer = Image.new("RGBA", size)
@@ -77,6 +77,8 @@ def draw_route(
         for line in lines:
             draw.line(list(line.coords), color, round(line_width), joint="curve")
     outline_width = round(width * 0.6)
-    draw.circle(lines[-1].coords[-1], width * 1.6, ROUTE_CASING_COLOR, "white", outline_width)
+    end_fraction = 0.5 if route_type == RouteType.OUT_AND_BACK else 1
+    end_point = lines[-1].interpolate(end_fraction, normalized=True)
+    draw.circle(end_point.coords[0], width * 1.6, ROUTE_CASING_COLOR, "white", outline_width)
     draw.circle(lines[0].coords[0], width * 1.7, "white", ROUTE_CASING_COLOR, outline_width)
     return layer.reduce(SUPERSAMPLING_FACTOR)

@@ -16,6 +16,7 @@ export { summarizePlace } from './services/placeSummary.service';
 export {
   findFactSource,
   formatArea,
+  formatDistanceAway,
   formatKeyFacts,
   formatSource,
 } from './services/placeText.service';

@@ -137,7 +137,9 @@ export function buildPinOverlay({
         minzoom: 5,
         layout: {
           ...buildPinLayout(`pin-${colorScheme}-`, unitSystem),
-          'icon-padding': 22,
+          'icon-padding': 10,
+          // Pills would cover the selected route.
+          visibility: selectedPlaceId ? 'none' : 'visible',
           'symbol-sort-key': ['get', 'minZoom'],
         },
         paint: { 'text-color': colors.text },

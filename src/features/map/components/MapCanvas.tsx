@@ -96,12 +96,14 @@ function MeasuredMap({
   const terrainMode = hasTerrainFailed ? 'tilted' : 'terrain';
   const mode: MapMode = is3D ? terrainMode : 'flat';
 
+  // Perspective widens the near side of a tilted view.
+  const sideMarginPx = is3D ? 2 * FIT_MARGIN_PX : FIT_MARGIN_PX;
   const computeFittedCamera = (bounds: Bounds): MapCamera => ({
     ...fitCameraToBounds(bounds, size, {
       top: topInset + FIT_MARGIN_PX,
-      right: FIT_MARGIN_PX,
+      right: sideMarginPx,
       bottom: bottomInset + FIT_MARGIN_PX,
-      left: FIT_MARGIN_PX,
+      left: sideMarginPx,
     }),
     pitch: is3D ? TERRAIN_PITCH : 0,
   });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   CompactPlaceCard,
+  formatDistanceAway,
   type PlaceKind,
   type PlaceSummary,
   usePlaceSearch,
@@ -29,7 +30,7 @@ export function NearbyPlaces({
   origin: { id, lon, lat },
 }: NearbyPlacesProps): ReactNode {
   const navigation = useNavigation();
-  const { formatDistance } = useUnits();
+  const units = useUnits();
   const { data } = usePlaceSearch({ kind, lon, lat, radiusM: NEARBY_RADIUS_M });
   const places = (data?.pages[0]?.results ?? [])
     .filter((place) => place.id !== id)
@@ -47,7 +48,10 @@ export function NearbyPlaces({
           <CompactPlaceCard
             key={place.id}
             place={place}
-            subtitle={`${formatDistance(measureDistanceM([lon, lat], [place.lon, place.lat]))} away`}
+            subtitle={formatDistanceAway(
+              measureDistanceM([lon, lat], [place.lon, place.lat]),
+              units,
+            )}
             onPress={() => navigation.navigate('Place', { placeId: place.id })}
             style={styles.card}
           />
@@ -60,5 +64,5 @@ export function NearbyPlaces({
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  card: { width: 290 },
+  card: { width: 310 },
 });

@@ -16,7 +16,10 @@ export function KeyFacts({ place }: { place: PlaceSummary }): ReactNode {
   return (
     <View style={styles.row}>
       {place.difficulty && <DifficultyMark difficulty={place.difficulty} />}
-      <Text variant="detail">{facts}</Text>
+      <Text variant="detail">
+        {/* A line may break only after a separator. */}
+        {facts.replace(/([^·]) /g, '$1\u00a0')}
+      </Text>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { spacing } from '@/shared/design';
 import { joinDetails } from '@/shared/format';
 import { useUnits } from '@/shared/units';
 
-import { formatArea } from '../services/placeText.service';
+import { formatArea, formatDistanceAway } from '../services/placeText.service';
 import type { PlaceSummary } from '../types';
 import { KeyFacts } from './KeyFacts';
 import { PlacePicture } from './PlacePicture';
@@ -29,18 +29,24 @@ export function PlaceCard({
   action,
   onPress,
 }: PlaceCardProps): ReactNode {
-  const { formatDistance } = useUnits();
-  const area = joinDetails(place.trailheadName && `From ${place.trailheadName}`, formatArea(place));
+  const units = useUnits();
+  const trailheadName = place.trailheadName?.replace(/ Trailhead$/, '');
+  const area = joinDetails(
+    formatArea(place),
+    trailheadName && !place.name.includes(trailheadName) && trailheadName,
+  );
   return (
     <Card hasPadding={false}>
       <Touchable testID="place-card" onPress={onPress}>
         <PlacePicture place={place} layout="card" style={styles.picture} />
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <Text variant="heading">{place.name}</Text>
+            <Text variant="heading" style={styles.name}>
+              {place.name}
+            </Text>
             {distanceM !== undefined && (
               <Text variant="detail" color="textSecondary">
-                {formatDistance(distanceM)} away
+                {formatDistanceAway(distanceM, units)}
               </Text>
             )}
           </View>
@@ -68,6 +74,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  name: { flexGrow: 1, flexBasis: '55%' },
   badges: {
     position: 'absolute',
     top: spacing.md,

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, Landscape, Text } from '@/shared/components';
-import { colorsByScheme, fixedColors, radius, spacing } from '@/shared/design';
+import { colorsByScheme, fixedColors, radius, spacing, useColors } from '@/shared/design';
 import { useCanTransferLargeData } from '@/shared/network/connectionStore';
 
 import { useReliefSource } from '../hooks/useReliefSource';
@@ -50,14 +50,16 @@ function PictureLayers({
   // A square is too small for the credit that a photo needs.
   const showsPhoto = photoUrl !== '' && layout !== 'square' && (canLoadPhoto || hasPhoto);
   const credit = hasPhoto ? photoCredit && `Photo: ${photoCredit}` : hasRelief && reliefCredit;
+  const backgroundColor = useColors()[`${kind}Tint`];
   const variant = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
 
   return (
-    <View style={[styles.frame, style]}>
-      <Landscape subject={KIND_DISPLAY[kind].subject} variant={variant} />
+    <View style={[styles.frame, { backgroundColor }, style]}>
+      {relief.hasFailed && <Landscape subject={KIND_DISPLAY[kind].subject} variant={variant} />}
       <Image
         alt=""
-        {...relief}
+        source={relief.source}
+        onError={relief.onError}
         transition={FADE_DURATION_MS}
         onLoad={() => setHasRelief(true)}
         style={[StyleSheet.absoluteFill, !hasRelief && styles.invisible]}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/shared/components';
-import { joinDetails } from '@/shared/format';
 import { useCurrentTime } from '@/shared/hooks';
 
 import { formatSource, isSourceStale } from '../services/placeText.service';
@@ -13,12 +12,13 @@ export function SourceCaption({ source }: { source: FactSource | undefined }): R
   if (!source) return null;
   return (
     <Text variant="caption" color="textSecondary">
-      {joinDetails(source.method, formatSource(source))}
+      {source.method !== '' && `${source.method}\n`}
+      {formatSource(source)}
       {isSourceStale(source, nowMs) && (
         <>
           {' · '}
           <Text variant="captionStrong" color="caution">
-            May be out of date
+            May&nbsp;be&nbsp;out&nbsp;of&nbsp;date
           </Text>
         </>
       )}

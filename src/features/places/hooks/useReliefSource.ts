@@ -11,7 +11,7 @@ import { readPlaceDocument } from '../services/placeDocument.repository';
 export function useReliefSource(
   placeId: string,
   layout: PictureLayout,
-): { source: string; onError: () => void } {
+): { source: string; hasFailed: boolean; onError: () => void } {
   const services = useServices();
   const [hasFailed, setHasFailed] = useState(false);
   const name = layout === 'square' ? 'squarePicture' : 'heroPicture';
@@ -25,6 +25,7 @@ export function useReliefSource(
     source: storedPicture
       ? `data:image/webp;base64,${storedPicture}`
       : getPictureUrl(services, placeId, layout),
+    hasFailed,
     onError: () => setHasFailed(true),
   };
 }

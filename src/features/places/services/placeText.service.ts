@@ -10,6 +10,7 @@ import type { Units } from '@/shared/units';
 import { CAMPGROUND_TYPE_LABELS } from '../places.config';
 import type { FactSource, Place, PlaceSummary } from '../types';
 
+const MAX_ADJACENT_DISTANCE_M = 100;
 const MAX_FRESH_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** "Yosemite National Park, CA" */
@@ -30,6 +31,13 @@ export function formatKeyFacts(place: PlaceSummary, units: Units): string {
     priceUsd !== null && (priceUsd === 0 ? 'Free' : `From ${formatPrice(priceUsd)}`),
     siteCount ? formatCount(siteCount, 'site') : null,
   );
+}
+
+/** "2.8 mi away" */
+export function formatDistanceAway(distanceM: number, units: Units): string {
+  return distanceM < MAX_ADJACENT_DISTANCE_M
+    ? 'Right here'
+    : `${units.formatDistance(distanceM)} away`;
 }
 
 export function findFactSource(
