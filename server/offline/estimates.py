@@ -9,16 +9,19 @@ from django.db.models import Count, QuerySet
 
 from common.geometry import Bounds
 from places.models import Place, PlaceKind
+from search.queries import SearchCriteria, find_nearest_rows
 from tiles.grid import Tile, get_tile_ranges
 from tiles.tilesets import TILESETS
 
 # Samples along each side of the box. Terrain and contour tiles may have to be rendered first.
 SAMPLES_PER_SIDE = {"basemap": 12, "places": 3, "contours": 3, "terrain": 2}
+NEARBY_CAMP_COUNT = 5
+NEARBY_CAMP_RADIUS_M = 40_000
 # The style, glyphs, sprites and overview, compressed.
 SHARED_RESOURCE_BYTES = 700_000
 # The page and pictures of a typical place.
 PLACE_BYTES_BY_KIND: dict[str, int] = {
-    PlaceKind.TRAIL: 50_000,
+    PlaceKind.TRAIL: 60_000,
     PlaceKind.CAMPGROUND: 70_000,
     PlaceKind.PARK: 50_000,
     PlaceKind.LONG_TRAIL: 400_000,
@@ -35,9 +38,18 @@ class RegionEstimate:
 
 
 def filter_region_places(bounds: Bounds) -> QuerySet[Place]:
-    """Return the places that touch `bounds`, and the parks that hold them."""
+    """Return the places that touch `bounds`, their parks, and the nearest campgrounds."""
+    west, south, east, north = bounds
+    nearby_camps = SearchCriteria(
+        (west + east) / 2,
+        (south + north) / 2,
+        kind=PlaceKind.CAMPGROUND,
+        radius_m=NEARBY_CAMP_RADIUS_M,
+    )
+    camp_ids = [row["place_id"] for row in find_nearest_rows(nearby_camps)[:NEARBY_CAMP_COUNT]]
+    camps = Place.objects.filter(id__in=camp_ids)
     places = Place.objects.filter(geometry__intersects=Polygon.from_bbox(bounds), removed_at=None)
-    place_ids = places.values("id").union(places.values("park_id"))
+    place_ids = places.values("id").union(places.values("park_id"), camps.values("id"))
     return Place.objects.filter(id__in=place_ids, removed_at=None)
 
 

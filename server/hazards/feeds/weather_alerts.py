@@ -1,5 +1,6 @@
 """Active alerts from the National Weather Service."""
 
+import re
 from datetime import datetime
 from typing import Any
 
@@ -9,7 +10,7 @@ from shapely.geometry.base import BaseGeometry
 
 from common.http import fetch_json
 from hazards.feeds.storage import HazardRecord, replace_hazards
-from hazards.feeds.weather_zones import NWS_API_URL, resolve_zones
+from hazards.feeds.weather_zones import NWS_API_URL, ZONE_TOLERANCE_DEG, resolve_zones
 from hazards.models import FeedName, HazardKind
 from hazards.polygons import collect_polygons, read_polygons
 
@@ -44,7 +45,8 @@ def list_zone_ids(alert: dict[str, Any]) -> list[str]:
 
 
 def unwrap_paragraphs(text: str) -> str:
-    """Join the lines within each paragraph, which the service wraps for teletypes."""
+    """Undo the service's teletype layout: wrapped lines and headings such as "* WHAT..."."""
+    text = re.sub(r"\* ([A-Z ]+)\.\.\.", lambda match: f"{match[1].capitalize()}: ", text)
     return "\n\n".join(" ".join(paragraph.split()) for paragraph in text.strip().split("\n\n"))
 
 
@@ -55,7 +57,10 @@ def read_alert(alert: dict[str, Any], zones: dict[str, BaseGeometry]) -> HazardR
         polygons = read_polygons(alert["geometry"])
     else:
         outlines = [zones[zone_id] for zone_id in zone_ids if zone_id in zones]
-        polygons = collect_polygons(shapely.union_all(outlines))
+        # The buffer closes the slivers between zones that were simplified separately.
+        polygons = collect_polygons(
+            shapely.union_all(outlines).buffer(ZONE_TOLERANCE_DEG, join_style="bevel")
+        )
     texts = filter(None, [properties["description"], properties["instruction"]])
     return HazardRecord(
         external_id=properties["id"],

@@ -2,6 +2,7 @@ import pytest
 from django.contrib.gis.geos import LineString
 
 from places.tests.factories import CampgroundFactory, PlaceFactory, TrailFactory
+from search.indexing import index_places
 
 pytestmark = pytest.mark.django_db
 
@@ -24,6 +25,13 @@ def test_manifest_includes_park_whose_point_is_outside_box(client):
     trail = PlaceFactory(park=park)
 
     assert fetch_manifest_ids(client) == {park.id, trail.id}
+
+
+def test_manifest_includes_nearby_campground_outside_box(client):
+    campground = CampgroundFactory(place__lon=-119.7)
+    index_places([campground.pk])
+
+    assert fetch_manifest_ids(client) == {campground.pk}
 
 
 def test_estimate_is_named_after_most_common_area(client):

@@ -30,7 +30,7 @@ LAYOUTS = {
     "card": PictureLayout(760, 340, (0.16, 0.13, 0.84, 0.87), 6),
     # The hero's buttons cover its top, and its title covers its bottom.
     "hero": PictureLayout(900, 680, (0.26, 0.2, 0.74, 0.62), 7),
-    "square": PictureLayout(300, 300, (0.14, 0.16, 0.86, 0.84), 5),
+    "square": PictureLayout(300, 300, (0.14, 0.16, 0.86, 0.84), 7),
 }
 
 

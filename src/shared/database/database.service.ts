@@ -65,6 +65,7 @@ async function applyMigrations(connection: SqlConnection, migrations: string[]):
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
+    PRAGMA mmap_size = 134217728;
   `);
   const [row] = await connection.execute<{ user_version: number }>('PRAGMA user_version');
   for (let version = row?.user_version ?? 0; version < migrations.length; version++) {

@@ -4,9 +4,14 @@ import type { SqlValue } from '../database/database.service';
 
 export type IndexQuery = NonNullable<operations['listPlaces']['parameters']['query']>;
 
-export interface SqlCondition {
+export interface SqlFragment {
   sql: string;
   parameters: SqlValue[];
+}
+
+export interface Selection {
+  table: SqlFragment;
+  conditions: SqlFragment[];
 }
 
 const RANGE_CONDITIONS = [
@@ -35,17 +40,17 @@ function listFacetAlternatives(query: IndexQuery): string[][] {
   ).filter((terms) => terms.length > 0);
 }
 
-export function buildRangeConditions(query: IndexQuery): SqlCondition[] {
+export function buildRangeConditions(query: IndexQuery): SqlFragment[] {
   return RANGE_CONDITIONS.flatMap(([name, sql]) =>
     query[name] === undefined ? [] : [{ sql, parameters: [query[name]] }],
   );
 }
 
 /** Text and facet conditions that test each row, for queries that read few rows. */
-export function buildScanConditions(query: IndexQuery): SqlCondition[] {
+export function buildScanConditions(query: IndexQuery): SqlFragment[] {
   return [
     ...listFacetAlternatives(query).map((terms) => ({
-      sql: terms.map(() => 'instr(facets, ?)').join(' OR '),
+      sql: terms.map(() => 'instr(entries.facets, ?)').join(' OR '),
       parameters: terms,
     })),
     ...tokenizeQuery(query.q).map((token) => ({
@@ -55,22 +60,28 @@ export function buildScanConditions(query: IndexQuery): SqlCondition[] {
   ];
 }
 
-/** The same conditions for the whole table, through FTS5 unless a range index is narrower. */
-export function buildIndexedConditions(query: IndexQuery): SqlCondition[] {
-  const wordClauses = tokenizeQuery(query.q).map((token) => `words:"${token}"*`);
-  const facetClauses = listFacetAlternatives(query).map(
-    (terms) => `facets:(${terms.join(' OR ')})`,
-  );
-  const isOnlyKindFiltered = wordClauses.length === 0 && facetClauses.length <= 1;
-  const clauses = [...wordClauses, ...facetClauses];
-  if (clauses.length === 0 || (isOnlyKindFiltered && buildRangeConditions(query).length > 0))
-    return buildScanConditions(query);
-  return [
-    { sql: 'row_id IN (SELECT rowid FROM entry_terms(?))', parameters: [clauses.join(' AND ')] },
+/** The same conditions over the whole table, with FTS5 narrowing the rows that are read. */
+export function buildIndexedSelection(query: IndexQuery): Selection {
+  const { kind } = query;
+  // Most places are trails, so that term would cost more to intersect than it saves.
+  const selectiveQuery = { ...query, kind: kind === 'trail' ? undefined : kind };
+  const clauses = [
+    ...tokenizeQuery(query.q).map((token) => `words:"${token}"*`),
+    ...listFacetAlternatives(selectiveQuery).map((terms) => `(${terms.join(' OR ')})`),
   ];
+  return {
+    table:
+      clauses.length === 0
+        ? { sql: 'entries', parameters: [] }
+        : {
+            sql: 'entry_terms(?) CROSS JOIN entries ON row_id = entry_terms.rowid',
+            parameters: [clauses.join(' AND ')],
+          },
+    conditions: buildScanConditions({ kind }),
+  };
 }
 
-export function joinConditions(conditions: SqlCondition[]): SqlCondition {
+export function joinConditions(conditions: SqlFragment[]): SqlFragment {
   return {
     sql: conditions.map(({ sql }) => `(${sql})`).join(' AND ') || 'TRUE',
     parameters: conditions.flatMap(({ parameters }) => parameters),

@@ -1,10 +1,11 @@
 import {
-  buildIndexedConditions,
+  buildIndexedSelection,
   buildRangeConditions,
   buildScanConditions,
   type IndexQuery,
   joinConditions,
-  type SqlCondition,
+  type Selection,
+  type SqlFragment,
 } from './conditions';
 import { CARD_FIELDS } from './schema';
 import {
@@ -46,8 +47,7 @@ export async function searchPlaceIndex(
   const sharedConditions = [...buildRangeConditions(query), ...buildCursorConditions(query.cursor)];
 
   const selectMatches = (
-    table: SqlCondition,
-    conditions: SqlCondition[],
+    { table, conditions }: Selection,
     maxAngleRad: number,
   ): Promise<Match[]> => {
     const where = joinConditions([
@@ -65,21 +65,16 @@ export async function searchPlaceIndex(
   // The nearest cells usually fill a page. Rare or distant matches need the whole table.
   const { cells, coveredAngleRad } = await findNearestCells(index, origin);
   const entriesOfCells = {
-    sql: `json_each(?) CROSS JOIN entries
+    sql: `json_each(?) CROSS JOIN entries NOT INDEXED
           ON row_id >= value * ${ROW_IDS_PER_CELL} AND row_id < (value + 1) * ${ROW_IDS_PER_CELL}`,
     parameters: [JSON.stringify(cells)],
   };
   let matches = await selectMatches(
-    entriesOfCells,
-    buildScanConditions(query),
+    { table: entriesOfCells, conditions: buildScanConditions(query) },
     Math.min(coveredAngleRad, radiusRad),
   );
   if (matches.length <= pageSize && coveredAngleRad < radiusRad) {
-    matches = await selectMatches(
-      { sql: 'entries', parameters: [] },
-      buildIndexedConditions(query),
-      radiusRad,
-    );
+    matches = await selectMatches(buildIndexedSelection(query), radiusRad);
   }
 
   const lastMatch = matches.length > pageSize ? matches[pageSize - 1] : undefined;
@@ -91,13 +86,11 @@ export async function searchPlaceIndex(
 }
 
 export async function countIndexMatches(index: SqlExecutor, query: IndexQuery): Promise<number> {
-  const { sql, parameters } = joinConditions([
-    ...buildIndexedConditions(query),
-    ...buildRangeConditions(query),
-  ]);
+  const { table, conditions } = buildIndexedSelection(query);
+  const where = joinConditions([...conditions, ...buildRangeConditions(query)]);
   const [row] = await index.execute<{ count: number }>(
-    `SELECT count(*) AS count FROM entries WHERE ${sql}`,
-    parameters,
+    `SELECT count(*) AS count FROM ${table.sql} WHERE ${where.sql}`,
+    [...table.parameters, ...where.parameters],
   );
   return row?.count ?? 0;
 }
@@ -106,7 +99,7 @@ export async function isPlaceIndexEmpty(index: SqlExecutor): Promise<boolean> {
   return (await index.execute('SELECT 1 FROM entries LIMIT 1')).length === 0;
 }
 
-function buildCursorConditions(cursor: string | undefined): SqlCondition[] {
+function buildCursorConditions(cursor: string | undefined): SqlFragment[] {
   const [squaredChord, id] = cursor?.split(':') ?? [];
   return id
     ? [{ sql: '(squaredChord, entries.id) > (?, ?)', parameters: [Number(squaredChord), id] }]

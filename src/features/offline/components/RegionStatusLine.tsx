@@ -30,10 +30,9 @@ function describeSize(
   if (status === 'failed') return failureMessage;
   if (status === 'ready' && completedAtMs)
     return joinDetails(formatByteSize(sizeBytes), `Updated ${formatRecentDay(completedAtMs)}`);
+  const sizes = [sizeBytes, estimatedBytes > sizeBytes ? estimatedBytes : 0].filter(Boolean);
   return joinDetails(
-    estimatedBytes > sizeBytes
-      ? `${formatByteSize(sizeBytes)} of about ${formatByteSize(estimatedBytes)}`
-      : sizeBytes > 0 && formatByteSize(sizeBytes),
+    sizes.map(formatByteSize).join(' of '),
     status === 'waiting_network' && 'Needs Wi-Fi or cellular',
   );
 }
@@ -44,7 +43,7 @@ export function RegionStatusLine({ region }: { region: OfflineRegion }): ReactNo
   const display = region.status === 'downloading' ? null : STATUS_DISPLAY[region.status];
   return (
     <View style={styles.lines}>
-      <Text variant="detail" color="textSecondary" isTabular>
+      <Text variant="detail" color="textSecondary">
         {describeSize(region, sizeBytes)}
       </Text>
       {display ? (

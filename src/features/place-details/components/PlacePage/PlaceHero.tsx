@@ -61,7 +61,7 @@ export function PlaceHero({ place, subtitle, height, marker }: PlaceHeroProps): 
             fixedColors.pictureScrimClear,
             fixedColors.pictureScrim,
           ]}
-          locations={[0, 0.22, 0.48, 0.88]}
+          locations={[0, 0.22, 0.54, 0.9]}
           style={StyleSheet.absoluteFill}
         />
       </PlacePicture>

@@ -1,0 +1,73 @@
+import { formatShortDistance, type Units } from '@/shared/units';
+
+import type { FeedStatus, Hazard } from '../types';
+import {
+  describeFeed,
+  describeFinding,
+  describeHazardExtent,
+  describeUncheckedFeeds,
+  listActiveFindings,
+} from './hazardText.service';
+
+const NOON_MS = Date.parse('2027-01-08T12:00:00Z');
+const HOUR_MS = 3_600_000;
+const units = {
+  unitSystem: 'imperial',
+  formatShortDistance: (distanceM: number) => formatShortDistance(distanceM, 'imperial'),
+} as Units;
+const feed: FeedStatus = {
+  name: 'wildfire',
+  sourceName: 'NIFC',
+  checkedAt: '2027-01-08T11:40:00Z',
+  currentUntil: '2027-01-08T12:10:00Z',
+};
+const hazard: Hazard = {
+  feedName: 'wildfire',
+  kind: 'wildfire',
+  title: 'Ridge Fire',
+  description: '',
+  url: '',
+  areaAcres: 620,
+  percentContained: null,
+  updatedAt: null,
+  startsAt: null,
+  endsAt: null,
+};
+
+it.each([
+  [0, 6760, 'Crosses the Ridge Fire perimeter at mile 4.2'],
+  [0, null, 'Overlaps the Ridge Fire perimeter'],
+  [8050, null, 'Ridge Fire is 5.0 mi away'],
+])(
+  'describes a fire at distance %i and route distance %s',
+  (distanceM, routeDistanceM, expected) => {
+    expect(describeFinding({ hazard, distanceM, routeDistanceM }, units)).toBe(expected);
+  },
+);
+
+it('shows unknown containment as not listed', () => {
+  expect(describeHazardExtent(hazard, NOON_MS)).toBe('620 acres · Containment not listed');
+});
+
+it('dates a current feed', () => {
+  expect(describeFeed(feed, NOON_MS)).toBe('NIFC, 20 min ago');
+});
+
+it.each([
+  ['stale', feed, NOON_MS + HOUR_MS],
+  ['failed', { ...feed, currentUntil: null }, NOON_MS],
+])('says that a %s feed could not be checked', (_state, status, nowMs) => {
+  expect(describeUncheckedFeeds({ findings: [], feeds: [status] }, nowMs)).toBe(
+    'Couldn’t check wildfires',
+  );
+});
+
+it('drops an alert that has ended since the report was stored', () => {
+  const finding = {
+    hazard: { ...hazard, endsAt: '2027-01-08T11:00:00Z' },
+    distanceM: 0,
+    routeDistanceM: null,
+  };
+
+  expect(listActiveFindings({ findings: [finding], feeds: [] }, NOON_MS)).toEqual([]);
+});
