@@ -128,6 +128,8 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [],
 }
 
+PROCRASTINATE_WORKER_DEFAULTS = {"delete_jobs": "successful"}
+
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
@@ -167,7 +169,6 @@ IP_LOCATION_DATABASE: str = env.str("IP_LOCATION_DATABASE", default="")
 
 USER_AGENT = f"Tarnway/1 (+{PUBLIC_URL})"
 NPS_API_KEY: str = env.str("NPS_API_KEY", default="")
-RIDB_API_KEY: str = env.str("RIDB_API_KEY", default="")
 OPENSTREETMAP_EXTRACT: str = env.str("OPENSTREETMAP_EXTRACT", default="")
 # When set, a request for https://HOST/PATH is sent to UPSTREAM_MIRROR_URL/HOST/PATH.
 UPSTREAM_MIRROR_URL: str = env.str("UPSTREAM_MIRROR_URL", default="")

@@ -12,7 +12,6 @@ from shapely.geometry.base import BaseGeometry
 
 from common.geometry import METERS_PER_MILE, convert_to_shapely
 from importers.models import Landmark, LandmarkKind
-from importers.normalization.text import build_match_key
 from importers.resolution.resolver import lock_catalogue
 from importers.trails.lines import RouteLocator
 from places.models import LongTrailPoint, Place, PlaceKind, WaypointCategory

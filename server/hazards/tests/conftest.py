@@ -1,26 +1,9 @@
-import gzip
-import os
-from pathlib import Path
-
 import httpx
 import pytest
 
 from hazards.feeds.polling import poll_feed
 from hazards.feeds.wildfire import QUERY_URL
 from hazards.models import FeedName
-
-
-@pytest.fixture
-def read_recording():
-    directory = Path(os.environ.get("SOURCE_DATA_DIRECTORY", ""), "feeds")
-    if not directory.is_dir():
-        pytest.skip("SOURCE_DATA_DIRECTORY has no feed recordings")
-
-    def read_file(name):
-        content = (directory / name).read_bytes()
-        return gzip.decompress(content) if name.endswith(".gz") else content
-
-    return read_file
 
 
 @pytest.fixture

@@ -24,8 +24,14 @@ export function getRouteLines(geometry: Geometry): LonLat[][] {
   return geometry.type === 'MultiLineString' ? (geometry.coordinates as LonLat[][]) : [];
 }
 
-/** Returns a lookup of the position at a distance along `lines`. Gaps add no distance. */
-export function createPositionLookup(lines: LonLat[][]): (distanceM: number) => LonLat | undefined {
+/**
+ * Returns a lookup of the position at a distance along `lines`. Gaps add no distance.
+ * `lengthM` is the true length where `lines` are simplified, and so shorter than the route.
+ */
+export function createPositionLookup(
+  lines: LonLat[][],
+  lengthM?: number,
+): (distanceM: number) => LonLat | undefined {
   let totalM = 0;
   const steps = lines.flatMap((line) =>
     line.slice(1).map((to, index) => {
@@ -35,7 +41,8 @@ export function createPositionLookup(lines: LonLat[][]): (distanceM: number) => 
       return { from, to, startM, endM: totalM };
     }),
   );
-  return (distanceM) => {
+  return (routeDistanceM) => {
+    const distanceM = lengthM ? (routeDistanceM * totalM) / lengthM : routeDistanceM;
     const step = steps.find(({ endM }) => endM > distanceM);
     if (!step) return steps.at(-1)?.to;
     const { from, to, startM, endM } = step;

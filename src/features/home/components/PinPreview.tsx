@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BookmarkButton } from '@/features/bookmarks';
+import { PlaceHazardBadge } from '@/features/hazards';
 import { CompactPlaceCard, summarizePlace, usePlace } from '@/features/places';
 import { describeError } from '@/shared/api';
 import { Card, ListRow, Skeleton } from '@/shared/components';
@@ -16,9 +18,12 @@ export function PinPreview({ placeId }: { placeId: string }): ReactNode {
   const { data: place, error, refetch } = usePlace(placeId);
 
   if (place) {
+    const summary = summarizePlace(place);
     return (
       <CompactPlaceCard
-        place={summarizePlace(place)}
+        place={summary}
+        action={<BookmarkButton place={summary} />}
+        badges={<PlaceHazardBadge placeId={placeId} />}
         pictureSize={PICTURE_SIZE}
         onPress={() => navigation.navigate('Place', { placeId })}
         style={shadows.floating}

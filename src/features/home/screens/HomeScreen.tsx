@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,7 @@ import {
   useHomeCamera,
 } from '@/features/map';
 import { FilterBar, usePlace } from '@/features/places';
+import { findPressedUserFeature, useShownUserMapOverlays } from '@/features/user-maps';
 import { spacing } from '@/shared/design';
 import { CONTIGUOUS_US_BOUNDS, type LonLat } from '@/shared/geo/coordinates';
 import { computeBounds } from '@/shared/geo/measurement';
@@ -27,6 +29,7 @@ import type { SelectedPin } from '../services/pinOverlays.service';
 /** The Map tab. */
 export function HomeScreen(): ReactNode {
   const services = useServices();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapCanvasHandle>(null);
   const homeCamera = useHomeCamera();
@@ -38,6 +41,11 @@ export function HomeScreen(): ReactNode {
   const [selectedPin, setSelectedPin] = useState<SelectedPin | null>(null);
   const selectedPlace = usePlace(selectedPin?.placeId).data;
   const placeOverlays = usePlaceOverlays(selectedPin, selectedPlace);
+  const userMapOverlays = useShownUserMapOverlays();
+  const overlays = useMemo(
+    () => [...placeOverlays, ...userMapOverlays],
+    [placeOverlays, userMapOverlays],
+  );
   useAutomaticCentering(mapRef, isMapReady && !hasUserMovedMap && !selectedPin);
 
   const selectedRoute = selectedPlace?.trail ? selectedPlace.geometry : null;
@@ -50,8 +58,10 @@ export function HomeScreen(): ReactNode {
     if (isUserGesture) setHasUserMovedMap(true);
     saveHomeCamera(services, camera);
   };
-  const handleMapPress = ({ features }: MapPress): void => {
-    const pin = features.find(({ properties }) => 'minZoom' in properties);
+  const handleMapPress = (press: MapPress): void => {
+    const pin = press.features.find(({ properties }) => 'minZoom' in properties);
+    const userFeature = findPressedUserFeature(press);
+    if (!pin && userFeature) navigation.navigate('UserMap', userFeature);
     setSelectedPin(
       pin?.point
         ? { placeId: String(pin.properties.id), point: pin.point, properties: pin.properties }
@@ -70,7 +80,7 @@ export function HomeScreen(): ReactNode {
         is3D={is3D}
         ref={mapRef}
         initialView={homeCamera ?? { bounds: CONTIGUOUS_US_BOUNDS }}
-        overlays={placeOverlays}
+        overlays={overlays}
         topInset={headerSize?.height}
         bottomInset={selectedPin ? (previewSize?.height ?? PIN_PREVIEW_HEIGHT) + spacing.lg : 0}
         buttons={

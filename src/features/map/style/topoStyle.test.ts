@@ -1,4 +1,5 @@
-import { latest, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import latest from '@maplibre/maplibre-gl-style-spec/dist/latest.json';
 
 import { buildBackupStyle } from './backupStyle';
 import { buildTerrainStyle } from './terrainStyle';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { BookmarkButton } from '@/features/bookmarks';
 import {
   CompactPlaceCard,
   formatDistanceAway,
@@ -48,6 +49,7 @@ export function NearbyPlaces({
           <CompactPlaceCard
             key={place.id}
             place={place}
+            action={<BookmarkButton place={place} />}
             subtitle={formatDistanceAway(
               measureDistanceM([lon, lat], [place.lon, place.lat]),
               units,

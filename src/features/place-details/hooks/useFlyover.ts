@@ -24,7 +24,7 @@ export function useFlyover(
   useEffect(() => {
     const { trail, geometry } = place;
     if (!isFlying || !trail) return;
-    const findPosition = createPositionLookup(getRouteLines(geometry));
+    const findPosition = createPositionLookup(getRouteLines(geometry), trail.lengthM);
     const flightLengthM = trail.routeType === 'out_and_back' ? trail.lengthM / 2 : trail.lengthM;
     const zoom = MAX_ZOOM - Math.max(Math.log2(flightLengthM / MAX_ZOOM_LENGTH_M), 0);
     const getDistanceM = (index: number): number =>

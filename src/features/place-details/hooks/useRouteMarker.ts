@@ -17,7 +17,10 @@ export function useRouteMarker({
   trail,
 }: Place): [RouteMarker | null, (distanceM: number) => void] {
   const [distanceM, setDistanceM] = useState<number | null>(null);
-  const findPosition = useMemo(() => createPositionLookup(getRouteLines(geometry)), [geometry]);
+  const findPosition = useMemo(
+    () => createPositionLookup(getRouteLines(geometry), trail?.lengthM),
+    [geometry, trail],
+  );
   const marker = useMemo(() => {
     if (distanceM === null || !trail) return null;
     const position = findPosition(distanceM);

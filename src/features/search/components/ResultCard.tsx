@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { BookmarkButton } from '@/features/bookmarks';
 import { HazardBadge, type HazardKind } from '@/features/hazards';
 import { useIsPlaceDownloaded } from '@/features/offline';
 import { PlaceCard, type PlaceSummary } from '@/features/places';
@@ -21,6 +22,7 @@ export function ResultCard({ place, origin, hazardKind }: ResultCardProps): Reac
   return (
     <PlaceCard
       place={place}
+      action={<BookmarkButton place={place} appearance="floating" />}
       distanceM={origin && measureDistanceM(origin, [place.lon, place.lat])}
       badges={
         <>

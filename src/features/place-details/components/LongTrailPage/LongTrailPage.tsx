@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { TripReadyNotice } from '@/features/offline';
 import type { Place, Trail } from '@/features/places';
 import { Notice } from '@/shared/components';
 import { formatCount } from '@/shared/format';
@@ -7,7 +8,11 @@ import { formatCount } from '@/shared/format';
 import { useRouteMarker } from '../../hooks/useRouteMarker';
 import { useTimeline } from '../../hooks/useTimeline';
 import { PlacePage } from '../PlacePage';
+import { SectionCard } from './SectionCard';
 import { WaypointsSection } from './WaypointsSection';
+import { useSelectedSection } from '../../hooks/useSelectedSection';
+import { overlapsSection } from '../../services/section.service';
+import { PrimaryRouteActions, SecondaryRouteActions } from '../RouteActions';
 import { ElevationCard } from '../TrailPage/ElevationCard';
 import { FigureSources } from '../TrailPage/FigureSources';
 import { TrailRules } from '../TrailPage/TrailRules';
@@ -18,8 +23,27 @@ export function LongTrailPage({ place, trail }: { place: Place; trail: Trail }):
   const [marker, setMarkerDistanceM] = useRouteMarker(place);
   const timeline = useTimeline(place);
   const gapCount = timeline.filter(({ type }) => type === 'gap').length;
+  const [section, setSectionRange] = useSelectedSection(place, trail);
+  const sectionTimeline = timeline.filter(
+    (entry) => !section || overlapsSection(entry, section.range),
+  );
+  const waterSourceCount = sectionTimeline.filter(
+    (entry) => entry.type === 'waypoint' && entry.waypoint.category === 'water',
+  ).length;
   return (
-    <PlacePage place={place} summary={<TrailSummary trail={trail} />} heroMarker={marker}>
+    <PlacePage
+      place={place}
+      summary={<TrailSummary trail={trail} />}
+      heroMarker={marker}
+      footer={<PrimaryRouteActions place={place} section={section} />}
+    >
+      <SectionCard
+        trail={trail}
+        section={section}
+        waterSourceCount={waterSourceCount}
+        onChange={setSectionRange}
+      />
+      {section && <TripReadyNotice place={place} section={section} />}
       {gapCount > 0 && (
         <Notice
           icon="transit-connection-horizontal"
@@ -34,7 +58,8 @@ export function LongTrailPage({ place, trail }: { place: Place; trail: Trail }):
         marker={marker}
         onMarkerChange={setMarkerDistanceM}
       />
-      <WaypointsSection place={place} timeline={timeline} />
+      <SecondaryRouteActions place={place} section={section} />
+      <WaypointsSection place={place} timeline={sectionTimeline} />
       <TrailRules place={place} trail={trail} />
       <FigureSources place={place} />
     </PlacePage>

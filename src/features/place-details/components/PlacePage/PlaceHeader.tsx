@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BookmarkButton } from '@/features/bookmarks';
 import { formatArea, formatKeyFacts, type Place, summarizePlace } from '@/features/places';
 import { IconButton, Text } from '@/shared/components';
 import { shadows, spacing, useColors } from '@/shared/design';
@@ -64,6 +65,7 @@ export function PlaceHeader({ place, isSolid }: PlaceHeaderProps): ReactNode {
         appearance={appearance}
         onPress={handleShare}
       />
+      <BookmarkButton place={summarizePlace(place)} appearance={appearance} />
     </View>
   );
 }

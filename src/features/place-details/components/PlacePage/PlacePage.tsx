@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ForecastSection, PlaceHazardNotice } from '@/features/hazards';
 import { TripDownloadButton, TripReadyNotice } from '@/features/offline';
 import { formatArea, type Place } from '@/features/places';
+import { ReviewsSection } from '@/features/reviews';
 import { Card, Notice, StickyBar } from '@/shared/components';
 import { shadows, spacing } from '@/shared/design';
 import { formatDay } from '@/shared/format';
@@ -71,6 +72,7 @@ export function PlacePage({
           {!place.trail && <TripDownloadButton place={place} emphasis="outlined" isCompact />}
           {children}
           {place.kind === 'campground' && <ForecastSection title="Forecast" placeId={place.id} />}
+          <ReviewsSection place={place} />
         </View>
       </ScrollView>
       <PlaceHeader place={place} isSolid={isHeaderSolid} />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ForecastSection } from '@/features/hazards';
-import { TripDownloadButton } from '@/features/offline';
 import type { Place, Trail } from '@/features/places';
 
 import { useRouteMarker } from '../../hooks/useRouteMarker';
@@ -11,6 +10,7 @@ import { ElevationCard } from './ElevationCard';
 import { FigureSources } from './FigureSources';
 import { TrailRules } from './TrailRules';
 import { TrailSummary } from './TrailSummary';
+import { PrimaryRouteActions, SecondaryRouteActions } from '../RouteActions';
 
 /** The page of a trail. */
 export function TrailPage({ place, trail }: { place: Place; trail: Trail }): ReactNode {
@@ -20,7 +20,7 @@ export function TrailPage({ place, trail }: { place: Place; trail: Trail }): Rea
       place={place}
       summary={<TrailSummary trail={trail} />}
       heroMarker={marker}
-      footer={<TripDownloadButton place={place} style={{ flex: 1 }} />}
+      footer={<PrimaryRouteActions place={place} />}
     >
       <ElevationCard
         place={place}
@@ -28,6 +28,7 @@ export function TrailPage({ place, trail }: { place: Place; trail: Trail }): Rea
         marker={marker}
         onMarkerChange={setMarkerDistanceM}
       />
+      <SecondaryRouteActions place={place} />
       <TrailRules place={place} trail={trail} />
       <ForecastSection title="Trailhead forecast" placeId={place.id} />
       <NearbyPlaces title="Camps nearby" kind="campground" origin={place} />

@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Trail } from '@/features/places';
+import { ListGroup, ListRow } from '@/shared/components';
+import { formatCount, joinDetails } from '@/shared/format';
+import type { RouteSection } from '@/shared/track';
+import { useUnits } from '@/shared/units';
+
+import { SectionSheet } from './SectionSheet';
+import type { SelectedSection } from '../../hooks/useSelectedSection';
+
+interface SectionCardProps {
+  trail: Trail;
+  section: SelectedSection | undefined;
+  waterSourceCount: number;
+  onChange: (range: RouteSection | null) => void;
+}
+
+/** Shows the selected section of a long trail, and lets the user change it. */
+export function SectionCard({
+  trail,
+  section,
+  waterSourceCount,
+  onChange,
+}: SectionCardProps): ReactNode {
+  const { formatDistance, formatHeight } = useUnits();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const figures =
+    section &&
+    joinDetails(
+      formatDistance(section.lengthM),
+      section.gainM !== null && `${formatHeight(section.gainM)} gain`,
+      `${formatCount(waterSourceCount, 'water source')} listed`,
+    );
+
+  const handleSelect = (range: RouteSection | null): void => {
+    onChange(range);
+    setIsSheetOpen(false);
+  };
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="ray-start-end"
+          tone="longtrail"
+          title={section ? `Your section: ${section.label}` : 'Plan a section'}
+          subtitle={figures ?? 'Download, follow or send part of the trail'}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
+      {isSheetOpen && (
+        <SectionSheet
+          lengthM={trail.lengthM}
+          range={section?.range}
+          onSelect={handleSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

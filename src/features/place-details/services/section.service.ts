@@ -1,0 +1,48 @@
+import type { RouteSection } from '@/shared/track';
+import { DISTANCE_UNITS, formatDistance, type UnitSystem } from '@/shared/units';
+
+import type { TimelineEntry } from './timeline.service';
+
+export type SectionInput = Record<'start' | 'end', string>;
+
+/** Returns a distance in miles or kilometers as it would be typed: "12" or "48.5". */
+export function formatMarker(distanceM: number, unitSystem: UnitSystem): string {
+  return String(Number((distanceM / DISTANCE_UNITS[unitSystem].meters).toFixed(1)));
+}
+
+/** "mi 12–48.5" */
+export function formatSectionRange({ startM, endM }: RouteSection, unitSystem: UnitSystem): string {
+  return `${DISTANCE_UNITS[unitSystem].symbol} ${formatMarker(startM, unitSystem)}–${formatMarker(endM, unitSystem)}`;
+}
+
+/** A comma groups thousands before 3 digits, and is otherwise a decimal keypad's separator. */
+function parseMarker(text: string): number {
+  const normalizedText = text
+    .trim()
+    .replace(/,(\d{3})\b/, '$1')
+    .replace(',', '.');
+  return /^\d*\.?\d+$/.test(normalizedText) ? Number(normalizedText) : NaN;
+}
+
+export function parseSection(
+  input: SectionInput,
+  lengthM: number,
+  unitSystem: UnitSystem,
+): { range: RouteSection } | { errors: Partial<SectionInput> } {
+  const { meters } = DISTANCE_UNITS[unitSystem];
+  const [startM, endM] = [parseMarker(input.start) * meters, parseMarker(input.end) * meters];
+  const lengthError = `The trail is ${formatDistance(lengthM, unitSystem)} long.`;
+  if (Number.isNaN(startM)) return { errors: { start: 'Enter a number, such as 12.5.' } };
+  if (Number.isNaN(endM)) return { errors: { end: 'Enter a number, such as 48.' } };
+  if (startM >= lengthM) return { errors: { start: lengthError } };
+  // The length is shown rounded, so an end that rounds to it is accepted.
+  if (endM > lengthM + meters / 2) return { errors: { end: lengthError } };
+  if (endM <= startM)
+    return { errors: { end: 'Put the higher number here. You can walk it either way.' } };
+  return { range: { startM, endM: Math.min(endM, lengthM) } };
+}
+
+export function overlapsSection(entry: TimelineEntry, { startM, endM }: RouteSection): boolean {
+  const entryEndM = entry.distanceM + (entry.type === 'noWaterData' ? entry.lengthM : 0);
+  return entryEndM >= startM && entry.distanceM <= endM;
+}
