@@ -46,7 +46,7 @@ CAMPGROUNDS = [
 # fmt: on
 # Position and operational status, by inventory label.
 DISPERSED_SITES = {
-    "WILLOW FLAT": ((-8.2, -5.3), "OPEN"),
-    "RD 412 SITE 3": ((-10.3, -5.1), "OPEN"),
-    "SAGE CREEK BENCH": ((-9.7, -3.6), "CLOSED FOR SEASON"),
+    "WILLOW FLAT": ((-7.7, -4.9), "OPEN"),
+    "RD 412 SITE 3": ((-6.2, -3.2), "OPEN"),
+    "SAGE CREEK BENCH": ((-8.1, -4.3), "CLOSED FOR SEASON"),
 }

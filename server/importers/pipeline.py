@@ -48,7 +48,7 @@ def run_import(
     on_progress("reading")
     try:
         batch = read_batch(source, context, report)
-    except UpstreamError as error:
+    except (OSError, UpstreamError) as error:
         raise SourceError(str(error)) from error
 
     preferred_lines = load_preferred_lines(batch.map_lines, source.priority)
@@ -59,7 +59,7 @@ def run_import(
             and record.kind == PlaceKind.TRAIL
             and preferred_lines.measure_coverage(record.geometry) > MAX_DUPLICATED_FRACTION
         ):
-            report.rejections.append(Rejection(record.external_id, "duplicates an agency's line"))
+            report.rejections.append(Rejection(record.external_id, "duplicates an agency's line", keeps_stored_row=False))
         else:
             records.append(record)
 

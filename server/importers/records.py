@@ -140,6 +140,8 @@ class MapLine:
 class Rejection:
     external_id: str
     reason: str
+    # A row that has turned unusable keeps its last good values.
+    keeps_stored_row: bool = True
 
 
 Item = PlaceRecord | Supplement | LandmarkRecord | MapLine | Rejection

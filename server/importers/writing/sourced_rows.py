@@ -69,8 +69,8 @@ def unlist_missing_rows(
     report: ImportReport,
 ) -> set[str]:
     listed_ids = set(stored_rows.filter(is_listed=True).values_list("external_id", flat=True))
-    # A row that has turned unusable keeps its last good values.
-    missing_ids = listed_ids - read_ids - report.rejected_ids
+    kept_ids = {row.external_id for row in report.rejections if row.keeps_stored_row}
+    missing_ids = listed_ids - read_ids - kept_ids
     if not can_remove(len(missing_ids), len(listed_ids | read_ids), context):
         report.retained_count += len(missing_ids)
         return set()

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { ListGroup, ListRow, Section, Text } from '@/shared/components';
+import { ListGroup, ListRow, Section, Text, Touchable } from '@/shared/components';
 import { createThemedStyles, radius, spacing } from '@/shared/design';
-import { formatCount } from '@/shared/format';
+import { formatCount, joinDetails } from '@/shared/format';
 import { useCanTransferLargeData } from '@/shared/network/connectionStore';
+import { PhotoViewer } from '@/shared/photos';
 
 import type { AgencyPhoto } from '../types';
 
@@ -19,6 +20,7 @@ export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
   const styles = useStyles();
   const canLoadPhotos = useCanTransferLargeData();
   const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
   const shownPhotos = canLoadPhotos ? photos.filter(({ url }) => !failedUrls.includes(url)) : [];
   if (photos.length === 0) return null;
   return (
@@ -44,7 +46,11 @@ export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
           contentContainerStyle={styles.rowContent}
         >
           {shownPhotos.map((photo, index) => (
-            <View key={`${photo.url}-${index}`} style={styles.figure}>
+            <Touchable
+              key={`${photo.url}-${index}`}
+              onPress={() => setOpenIndex(index)}
+              style={styles.figure}
+            >
               <Image
                 alt={photo.title || 'Photo'}
                 source={photo.url}
@@ -54,9 +60,20 @@ export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
               <Text variant="caption" color="textSecondary" numberOfLines={2}>
                 Photo: {photo.credit}
               </Text>
-            </View>
+            </Touchable>
           ))}
         </ScrollView>
+      )}
+      {openIndex !== null && (
+        <PhotoViewer
+          photos={shownPhotos.map(({ url, title, credit }, index) => ({
+            id: String(index),
+            uri: url,
+            caption: joinDetails(title, `Photo: ${credit}`),
+          }))}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
     </Section>
   );

@@ -71,6 +71,11 @@ function CampsitePage({ place, siteId }: { place: Place; siteId: string }): Reac
   return (
     <Screen
       title={formatSiteName(site)}
+      headerActions={
+        <View style={styles.status}>
+          <SiteStatusBadge availability={availability} />
+        </View>
+      }
       footer={<BookingBar place={place} campground={campground} site={site} />}
     >
       <Card hasPadding={false}>
@@ -78,7 +83,6 @@ function CampsitePage({ place, siteId }: { place: Place; siteId: string }): Reac
           title={place.name}
           subtitle={formatLoop(site.loop) || formatArea(place)}
           leading={<PlacePicture place={place} layout="square" style={styles.thumbnail} />}
-          trailing={<SiteStatusBadge availability={availability} />}
         />
         <Divider />
         <View style={styles.stats}>
@@ -109,6 +113,7 @@ function CampsitePage({ place, siteId }: { place: Place; siteId: string }): Reac
 }
 
 const styles = StyleSheet.create({
+  status: { marginRight: spacing.md },
   thumbnail: { width: 64, height: 64, borderRadius: radius.md },
   stats: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });

@@ -61,6 +61,15 @@ describe('campsite', () => {
     expect(await screen.findByText('Photo: A. Ranger')).toBeOnTheScreen();
   });
 
+  it('opens its photo with the title and credit', async () => {
+    const site = buildCampsite({ photos: [PHOTO] });
+    await renderPlace(buildCampgroundPlace({ sites: [site] }), `/sites/${site.id}`);
+
+    fireEvent.press(await screen.findByText('Photo: A. Ranger'));
+
+    expect(await screen.findByText(/Tent pad · Photo: A. Ranger/)).toBeOnTheScreen();
+  });
+
   it('says so when the site is no longer listed', async () => {
     await renderPlace(buildCampgroundPlace(), '/sites/absent');
 

@@ -8,7 +8,7 @@ import {
   type Place,
 } from '@/features/places';
 import { type IconName, ListGroup, Section, TextLink } from '@/shared/components';
-import { formatCount, formatPrice, joinDetails } from '@/shared/format';
+import { formatCount, formatPrice } from '@/shared/format';
 import { useUnits } from '@/shared/units';
 
 import { formatVehicleLength } from '../../services/campsites.service';
@@ -72,7 +72,7 @@ export function CampgroundFacts({ place, campground }: CampgroundFactsProps): Re
             'clock-outline',
             'Check-in',
             'checkInTime',
-            joinDetails(checkInTime, checkOutTime && `Check out by ${checkOutTime}`),
+            checkOutTime ? `${checkInTime}\nCheck out by ${checkOutTime}` : checkInTime,
           )}
         {siteCount !== null &&
           renderFact('tent', 'Size', 'siteCount', formatCount(siteCount, 'site'))}
