@@ -2,6 +2,7 @@ import type { APIRequestContext } from '@playwright/test';
 import { zipSync } from 'fflate';
 
 import type { Place } from '@/features/places';
+import { interpolateElevation } from '@/shared/components/ElevationProfile/profileGeometry';
 import { getRouteLines } from '@/shared/geo/measurement';
 import { writeGpx } from '@/shared/track';
 import {
@@ -44,7 +45,7 @@ function buildHikeFile({ name, geometry, trail }: Place, ageDays: number) {
     .map(({ lon, lat, timestampMs, trueDistanceM }) => ({
       lon,
       lat,
-      ele: profile[Math.round(((profile.length - 1) * trueDistanceM) / lengthM)] ?? null,
+      ele: interpolateElevation(profile, trueDistanceM / lengthM),
       t: timestampMs,
     }));
   return encodeText(writeGpx({ name, segments: [points] }));
@@ -67,6 +68,9 @@ test('record', async ({ app, page, saveScreenshot }) => {
   await hike.setWalk({ speedFactor: 1, isResting: true });
   await expect(page.getByRole('timer')).toHaveText(/^0:1/);
   await saveScreenshot('record-active');
+  await app.getButton('Pause').click();
+  await expect(app.getText('Paused')).toBeVisible();
+  await saveScreenshot('record-paused');
 });
 
 test('follow', async ({ app, page, request, stack, saveScreenshot }) => {
@@ -78,12 +82,14 @@ test('follow', async ({ app, page, request, stack, saveScreenshot }) => {
   await hike.setWalk({ clockOffsetMs: DAY_MS - ((Date.now() - START_OF_HIKE_MS) % DAY_MS) });
   await hike.startHike();
   await hike.advanceWalk(3900);
+  await hike.setWalk({ speedFactor: 1, isResting: true });
+  await expect(app.getButton('Share')).toBeHidden();
   await expect(page.getByRole('timer')).toHaveText(/^1:/);
   await saveScreenshot('follow-active');
   await app.getButton(/to go/).click();
   await saveScreenshot('follow-profile');
   await app.getButton(/to go/).click();
-  await hike.setWalk({ isOffRoute: true });
+  await hike.setWalk({ isOffRoute: true, isResting: false, speedFactor: 0 });
   await hike.advanceWalk(90);
   await saveScreenshot('follow-off-route');
   await app.getButton('Hike options').click();

@@ -35,6 +35,8 @@ export interface ActivityTotals {
 
 export interface ParsedTrack extends ActivityText {
   format: TrackFormat;
+  /** A route or course. Its times, if any, come from a planner rather than from a hike. */
+  isPlanned: boolean;
   isPartial: boolean;
   segments: TrackSegment[];
 }

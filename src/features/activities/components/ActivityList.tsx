@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, StatRow, Text } from '@/shared/components';
+import { Card, CardList, StatRow, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatWholeNumber, useUnits } from '@/shared/units';
 
@@ -22,25 +21,26 @@ function formatMonth(activity: ActivitySummary | undefined): string | undefined 
 
 /** The totals, then the activities by month. */
 export function ActivityList({ activities, onEndReached }: ActivityListProps): ReactNode {
+  const monthStarts = new Set(
+    activities.filter(
+      (activity, index) => formatMonth(activity) !== formatMonth(activities[index - 1]),
+    ),
+  );
   return (
-    <FlashList
-      data={activities}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <View style={styles.item}>
-          {formatMonth(item) !== formatMonth(activities[index - 1]) && (
+    <CardList
+      items={activities}
+      header={<TotalsCard />}
+      renderCard={(activity) => (
+        <>
+          {monthStarts.has(activity) && (
             <Text role="heading" variant="heading" style={styles.month}>
-              {formatMonth(item)}
+              {formatMonth(activity)}
             </Text>
           )}
-          <ActivityRow activity={item} />
-        </View>
+          <ActivityRow activity={activity} />
+        </>
       )}
-      ListHeaderComponent={TotalsCard}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={2}
       onEndReached={onEndReached}
-      contentContainerStyle={styles.list}
     />
   );
 }
@@ -66,8 +66,6 @@ function TotalsCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
   totals: { paddingHorizontal: spacing.xs },
-  item: { gap: spacing.sm, paddingTop: spacing.sm },
-  month: { marginTop: spacing.md },
+  month: { marginTop: spacing.sm },
 });

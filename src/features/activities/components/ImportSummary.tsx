@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, type IconName, ListRow, Notice, StatRow, Text } from '@/shared/components';
+import { Card, CardList, type IconName, ListRow, Notice, StatRow, Text } from '@/shared/components';
 import { spacing, type Tone } from '@/shared/design';
 import { formatCount } from '@/shared/format';
 import { formatWholeNumber } from '@/shared/units';
@@ -34,12 +33,18 @@ interface ImportSummaryProps {
 export function ImportSummary({ results, isCanceled }: ImportSummaryProps): ReactNode {
   const filterByStatus = (...statuses: Status[]): ImportResult[] =>
     results.filter(({ status }) => statuses.includes(status));
-  const sortedResults = STATUS_ORDER.flatMap((status) => filterByStatus(status));
+  const rows = STATUS_ORDER.flatMap((status) =>
+    filterByStatus(status).map((result, index) => ({
+      id: `${status}-${index}`,
+      result,
+      isFirstOfStatus: index === 0,
+    })),
+  );
   const activityCount = results.reduce((count, result) => count + result.activityCount, 0);
   const emptyMessage = results.length === 0 ? 'No GPX, TCX or FIT files were found.' : undefined;
 
   const header = (
-    <View style={styles.header}>
+    <>
       <Notice
         icon={activityCount > 0 ? 'check-circle' : 'information-outline'}
         tone={activityCount > 0 ? 'primary' : 'secondary'}
@@ -66,31 +71,30 @@ export function ImportSummary({ results, isCanceled }: ImportSummaryProps): Reac
           ]}
         />
       </Card>
-    </View>
+    </>
   );
   return (
-    <FlashList
-      data={sortedResults}
-      ListHeaderComponent={header}
-      contentContainerStyle={styles.list}
-      renderItem={({ item, index }) => {
-        const { heading, icon, tone } = STATUS_DISPLAY[item.status];
+    <CardList
+      items={rows}
+      header={header}
+      renderCard={({ result, isFirstOfStatus }) => {
+        const { heading, icon, tone } = STATUS_DISPLAY[result.status];
         return (
-          <View style={styles.item}>
-            {item.status !== sortedResults[index - 1]?.status && (
+          <>
+            {isFirstOfStatus && (
               <Text role="heading" variant="heading" style={styles.heading}>
                 {heading}
               </Text>
             )}
             <Card hasPadding={false}>
               <ListRow
-                title={item.fileName}
-                subtitle={describeResult(item)}
+                title={result.fileName}
+                subtitle={describeResult(result)}
                 icon={icon}
                 tone={tone}
               />
             </Card>
-          </View>
+          </>
         );
       }}
     />
@@ -98,8 +102,5 @@ export function ImportSummary({ results, isCanceled }: ImportSummaryProps): Reac
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
-  header: { gap: spacing.md, paddingTop: spacing.xs },
-  item: { gap: spacing.sm, paddingTop: spacing.sm },
-  heading: { marginTop: spacing.md },
+  heading: { marginTop: spacing.sm },
 });

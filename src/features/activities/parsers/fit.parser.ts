@@ -94,10 +94,13 @@ export function parseFitTracks(bytes: Uint8Array): ParsedTrack[] {
     format: 'fit',
     name: String(fit.course?.name ?? ''),
     notes: '',
+    isPlanned: fit.course !== undefined,
     isPartial,
     segments: readSegments(fit),
   }));
-  if (tracks.some(({ segments }) => segments.some(({ length }) => length > 0))) return tracks;
+  if (tracks.some(({ segments }) => segments.some(({ length }) => length > 1))) return tracks;
   if (parts.some(({ isPartial }) => isPartial)) throw new ImportError('damaged');
-  throw new ImportError(parts.some(({ fit }) => fit.records?.length) ? 'no_positions' : 'no_track');
+  const records = parts.flatMap(({ fit }) => fit.records ?? []);
+  const isIndoors = records.length > 0 && records.every((record) => !record.position_lat);
+  throw new ImportError(isIndoors ? 'no_positions' : 'no_track');
 }

@@ -36,6 +36,7 @@ function buildTrack(element: XmlElement, segments: TrackSegment[]): ParsedTrack 
     format: 'gpx',
     name: getChildText(element, 'name'),
     notes: getChildText(element, 'desc'),
+    isPlanned: false,
     isPartial: false,
     segments,
   };
@@ -54,5 +55,8 @@ export function parseGpxTracks(text: string): ParsedTrack[] {
 
   const routes = listChildren(root, 'rte');
   if (routes.length === 0 && 'wpt' in root) throw new ImportError('waypoints_only');
-  return routes.map((route) => buildTrack(route, [readSegment(route, 'rtept')]));
+  return routes.map((route) => ({
+    ...buildTrack(route, [readSegment(route, 'rtept')]),
+    isPlanned: true,
+  }));
 }

@@ -63,6 +63,8 @@ export function parseTcxTracks(text: string): ParsedTrack[] {
     format: 'tcx',
     name: getChildText(element, 'Name'),
     notes: getChildText(element, 'Notes'),
+    // Only a course holds its Track outside a Lap.
+    isPlanned: 'Track' in element,
     isPartial: false,
     segments: [points.filter((point) => point !== null)],
   }));

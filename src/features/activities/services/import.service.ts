@@ -5,7 +5,7 @@ import { hasDuplicateActivity, insertActivity } from './activity.repository';
 import { describeImportError, ImportError } from './importError';
 import { type ImportServices, type ImportSource, listImportSources } from './importSources.service';
 import { parseTrackFile } from '../parsers/trackFile.parser';
-import type { ImportResult } from '../types';
+import type { ImportResult, NewActivity, ParsedTrack } from '../types';
 
 const IMPORT_DIRECTORY = 'cache/import';
 
@@ -28,6 +28,20 @@ export async function pickTrackFiles({ files, filePicker }: Services): Promise<F
   return { directory, files: await filePicker.pickFiles(directory) };
 }
 
+function convertToActivity({ format, isPlanned, ...track }: ParsedTrack): NewActivity {
+  const segments = isPlanned
+    ? track.segments.map((points) => points.map((point) => ({ ...point, t: null })))
+    : track.segments;
+  return {
+    ...track,
+    ...computeTrackStats(segments),
+    segments,
+    source: format,
+    trailId: null,
+    createdAtMs: Date.now(),
+  };
+}
+
 /** Stores all new tracks of one file, or none. Returns null for a file that is skipped. */
 async function importSource(
   { database }: ImportServices,
@@ -42,14 +56,8 @@ async function importSource(
   try {
     const tracks = parseTrackFile(source.fileName, await source.readBytes());
     await database.runTransaction(async (transaction) => {
-      for (const { format, ...track } of tracks) {
-        const activity = {
-          ...track,
-          ...computeTrackStats(track.segments),
-          source: format,
-          trailId: null,
-          createdAtMs: Date.now(),
-        };
+      for (const track of tracks) {
+        const activity = convertToActivity(track);
         if (await hasDuplicateActivity(transaction, activity)) continue;
         await insertActivity(transaction, activity);
         result.activityCount++;

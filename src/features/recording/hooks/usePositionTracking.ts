@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 
 import { computeMetersPerPixel, type MapCanvasHandle, unprojectPixel } from '@/features/map';
@@ -23,6 +24,7 @@ export function usePositionTracking(
   { isMapReady, isOffRoute, centerOffsetPx }: PositionTrackingOptions,
 ): (isTracking: boolean) => void {
   const [isTracking, setIsTracking] = useState(true);
+  const isFocused = useIsFocused();
   const fix = useUserLocation((state) => state.fix);
   const zoom = isOffRoute ? OFF_ROUTE_ZOOM : HIKING_ZOOM;
 
@@ -39,8 +41,8 @@ export function usePositionTracking(
       map.moveCamera({ ...camera, center }, zoomChange > 2 ? 0 : undefined);
   });
   useEffect(() => {
-    if (isTracking && isMapReady) centerOnFix();
-  }, [isTracking, isMapReady, fix, zoom, centerOffsetPx]);
+    if (isTracking && isFocused && isMapReady) centerOnFix();
+  }, [isTracking, isFocused, isMapReady, fix, zoom, centerOffsetPx]);
 
   return setIsTracking;
 }

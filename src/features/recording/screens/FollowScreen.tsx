@@ -1,11 +1,13 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { HazardMap, PlaceHazardNotice } from '@/features/hazards';
 import { useLiveShareOffer } from '@/features/live-share';
 import { buildRouteOverlay, LocateButton, type MapCanvasHandle } from '@/features/map';
 import { Button, IconButton, StatRow, Text } from '@/shared/components';
+import { spacing } from '@/shared/design';
 import { formatWalkingTime } from '@/shared/format';
 import { computeBounds } from '@/shared/geo/measurement';
 import type { PlannedRoute } from '@/shared/track';
@@ -19,6 +21,8 @@ import { useRecorderActions } from '../hooks/useRecorderActions';
 import { convertToSharedRoute } from '../services/plannedRoute.service';
 import { useRecordingState } from '../store/recordingStore';
 import type { RouteReference } from '../types';
+
+const MAX_NOTICE_HEIGHT_FRACTION = 0.28;
 
 /** The whole route, before the hiker starts following it. */
 export function FollowScreen({ route: { params } }: StaticScreenProps<RouteReference>): ReactNode {
@@ -66,6 +70,7 @@ function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
   const { startHike, resumeHike, followRoute } = useRecorderActions();
   const { formatDistance, formatHeight } = useUnits();
   const isIdle = useRecordingState(({ recording }) => recording === null);
+  const windowHeight = useWindowDimensions().height;
   const offerLiveShare = useLiveShareOffer();
   const { lengthM, gainM, trailId } = route;
   const sharedRoute = convertToSharedRoute(route);
@@ -91,12 +96,17 @@ function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
           },
         ]}
       />
-      {trailId !== null && <PlaceHazardNotice placeId={trailId} />}
-      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.35}>
-        {isIdle
-          ? 'Tarnway records your hike and alerts you if you leave the route, even with the screen off.'
-          : 'Your hike in progress continues along this route.'}
-      </Text>
+      <ScrollView
+        style={{ maxHeight: windowHeight * MAX_NOTICE_HEIGHT_FRACTION }}
+        contentContainerStyle={styles.notices}
+      >
+        {trailId !== null && <PlaceHazardNotice placeId={trailId} />}
+        <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.35}>
+          {isIdle
+            ? 'Tarnway records your hike and alerts you if you leave the route, even with the screen off.'
+            : 'Your hike in progress continues along this route.'}
+        </Text>
+      </ScrollView>
       <Button
         label={isIdle ? 'Start hike' : 'Follow this route'}
         icon="navigation-variant"
@@ -106,3 +116,7 @@ function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.md },
+});

@@ -31,6 +31,12 @@ it.each(SEEDS)('ignores slow drift while the reported speed is 0 (seed %i)', (se
   expect(measureRecordedStats(fixes.map((fix) => ({ ...fix, speedMps: 0 }))).distanceM).toBe(0);
 });
 
+it('adds under 50 m of gain in a flat half hour with 5 m of altitude drift', () => {
+  const fixes = simulateWalk(buildLine('0,0 0,2160'), { noiseM: 5, driftTimeS: 60 });
+
+  expect(measureRecordedStats(fixes).gainM).toBeLessThan(50);
+});
+
 it('still measures a walk on a phone that always reports a speed of 0', () => {
   const fixes = simulateWalk(STRAIGHT_LINE).map((fix) => ({ ...fix, speedMps: 0 }));
 

@@ -8,7 +8,10 @@ import type { RouteCandidate } from './routeIndex.service';
 
 // Costs accumulate once per step rather than per fix, so that noise at rest is no evidence.
 const STEP_M = 15;
-// Walking against a hypothesis costs it 2 per meter, so a turn is recognized within 50 m.
+// Noise inflates the distance moved, so advancing less than it costs little.
+const SHORTFALL_COST_PER_M = 0.5;
+// With these costs, turning back is recognized within 50 m.
+const BACKTRACK_COST_PER_M = 2;
 const JUMP_COST = 80;
 const DIRECTION_CHANGE_COST = 10;
 // Among jumps, the shorter is preferred.
@@ -46,7 +49,12 @@ function computeTransitionCost(
   movedM: number,
   lengthM: number,
 ): number {
-  const mismatchM = Math.abs(to.progressM - from.progressM - movedM);
+  const advanceM = to.progressM - from.progressM;
+  const mismatchM = Math.max(
+    advanceM - movedM,
+    (movedM - advanceM) * SHORTFALL_COST_PER_M,
+    -advanceM * BACKTRACK_COST_PER_M,
+  );
   const jumpCost = JUMP_COST + (JUMP_COST_PER_ROUTE_LENGTH * mismatchM) / lengthM;
   return from.isReversed === to.isReversed
     ? Math.min(mismatchM, jumpCost)

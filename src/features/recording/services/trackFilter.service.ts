@@ -23,6 +23,8 @@ const MOVING_STEP_FACTOR = 2.75;
 const FIRST_STEP_FACTOR = 5.5;
 const MAX_MOVING_STEP_MS = 25_000;
 const MAX_RESTING_SPEED_MPS = 0.25;
+// GPS altitude drifts by meters within a minute, which would otherwise count as gain.
+const ELEVATION_TIME_CONSTANT_MS = 90_000;
 const MAX_SPEED_MPS = 12;
 // After this many consecutive impossible fixes, the previous position is taken to be the wrong one.
 const MAX_REJECTED_FIX_COUNT = 5;
@@ -50,9 +52,12 @@ export const EMPTY_TRACK: FilteredTrack = {
   stats: EMPTY_STATS_ACCUMULATOR,
 };
 
+function roundToDecimals(value: number, decimalCount: number): number {
+  return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;
+}
+
 function computeMean(values: number[], decimalCount: number): number {
-  const scale = 10 ** decimalCount;
-  return Math.round((values.reduce((sum, value) => sum + value) / values.length) * scale) / scale;
+  return roundToDecimals(values.reduce((sum, value) => sum + value) / values.length, decimalCount);
 }
 
 function averageFixes(fixes: RecordedFix[]): TrackPoint {
@@ -109,6 +114,17 @@ function appendPoint(track: FilteredTrack, point: TrackPoint): FilteredTrack {
   };
 }
 
+/** An exponential moving average over time. */
+function filterElevation(
+  previousM: number | null,
+  measuredM: number | null,
+  stepMs: number,
+): number | null {
+  if (previousM === null || measuredM === null) return measuredM;
+  const previousWeight = Math.exp(-stepMs / ELEVATION_TIME_CONSTANT_MS);
+  return roundToDecimals(measuredM + (previousM - measuredM) * previousWeight, 1);
+}
+
 function appendPointIfMoved(track: FilteredTrack): FilteredTrack {
   const { recentFixes, lastNode, stats } = track;
   if (!lastNode || !stats.previousPoint) return track;
@@ -116,7 +132,11 @@ function appendPointIfMoved(track: FilteredTrack): FilteredTrack {
   const stepM = measureDistanceM(getPosition(lastNode.point), getPosition(point));
   const stepMs = (point.t ?? 0) - (lastNode.point.t ?? 0);
   const wasMoving = !lastNode.isSegmentStart && stepMs < MAX_MOVING_STEP_MS;
-  return stepM < computeMinStepM(recentFixes, wasMoving) ? track : appendPoint(track, point);
+  if (stepM < computeMinStepM(recentFixes, wasMoving)) return track;
+  return appendPoint(track, {
+    ...point,
+    ele: filterElevation(lastNode.point.ele, point.ele, stepMs),
+  });
 }
 
 /** Returns the track after `fix`, which must be later than every fix applied so far. */
