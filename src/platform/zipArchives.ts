@@ -1,6 +1,6 @@
 import { listContents, unzip, zip } from 'react-native-zip-archive';
 
-import type { StoredPath, ZipArchives } from '@/shared/services';
+import type { ZipArchives } from '@/shared/services';
 
 import { getDirectory, getFile } from './fileStore';
 

@@ -1,4 +1,4 @@
-import type { LocationFix, StoredPath } from './coreServices';
+import type { StoredPath } from './coreServices';
 
 /** Location updates that continue while the screen is off. The entry point wires their handler. */
 export interface BackgroundLocation {

@@ -1,5 +1,6 @@
-import fc from 'fast-check';
 import { gzipSync } from 'node:zlib';
+
+import fc from 'fast-check';
 
 import { computeTrackStats, writeGpx } from '@/shared/track';
 import { describeWithSourceTracks, readSourceTrack } from '@test/sourceData';

@@ -1,6 +1,6 @@
+import { parseTrackFile } from '@/features/activities/parsers/trackFile.parser';
 import type { LonLat } from '@/shared/geo/coordinates';
 import { getPosition, getTrackLines } from '@/shared/track';
-import { parseTrackFile } from '@/features/activities/parsers/trackFile.parser';
 import { describeWithSourceTracks, readSourceTrack } from '@test/sourceData';
 import { evaluateWalk, followLine } from '@test/walkEvaluation';
 import { buildLine, offsetPosition, simulateWalk } from '@test/walkFactories';
