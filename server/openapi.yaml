@@ -4086,6 +4086,9 @@ components:
         id:
           type: string
           format: uuid
+        reviewId:
+          type: string
+          format: uuid
         imagePath:
           type: string
           readOnly: true
@@ -4102,6 +4105,7 @@ components:
       - createdAt
       - id
       - imagePath
+      - reviewId
       - thumbnailPath
     PublicReview:
       type: object

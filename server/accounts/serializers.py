@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from rest_framework import serializers
@@ -5,13 +6,15 @@ from rest_framework import serializers
 from accounts.models import Profile, Units
 from accounts.sign_in import CODE_LENGTH
 
+# Quoting, encoded words and Unicode case folding can make two spellings reach one mailbox.
+PLAIN_ADDRESS_PATTERN = re.compile(r"[\w.+'&=-]+@[\w-]+(\.[\w-]+)+", re.ASCII)
+
 
 class CodeDeliverySerializer(serializers.Serializer[Any]):
     email = serializers.EmailField(max_length=254)
 
     def validate_email(self, email: str) -> str:
-        # Case folding and IDNA map some distinct non-ASCII addresses to one.
-        if not (email.isascii() and email.isprintable()) or '"' in email:
+        if not PLAIN_ADDRESS_PATTERN.fullmatch(email):
             raise serializers.ValidationError("Enter a valid email address.")
         return email.lower()
 

@@ -21,7 +21,7 @@ COARSE_ACCURACY_M = 100
 MAX_LISTED_CHECK_IN_COUNT = 100
 MAX_DRAWN_POSITION_COUNT = 1000
 MAX_LISTED_PASS_COUNT = 4
-EMERGENCY_KINDS = [CheckInKind.SOS, CheckInKind.HELP, CheckInKind.HELP_CANCELED]
+HELP_KINDS = [CheckInKind.HELP, CheckInKind.HELP_CANCELED]
 
 
 def build_page_context(share: LiveShare) -> dict[str, Any]:
@@ -37,7 +37,8 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
         "time_zone": "UTC",
         "is_late": now > share.expected_return,
         "is_overdue": now >= share.expected_return + OVERDUE_DELAY,
-        "emergency": check_ins.filter(kind__in=EMERGENCY_KINDS).first(),
+        "emergency": check_ins.filter(kind=CheckInKind.SOS).first()
+        or check_ins.filter(kind__in=HELP_KINDS).first(),
         "check_ins": messages[:MAX_LISTED_CHECK_IN_COUNT],
         "unlisted_check_in_count": max(messages.count() - MAX_LISTED_CHECK_IN_COUNT, 0),
         "agency": find_agency_contact(share),

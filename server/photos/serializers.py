@@ -51,6 +51,7 @@ class PhotoSerializer(serializers.ModelSerializer[Photo]):
 
 class PublicPhotoSerializer(serializers.Serializer[Photo]):
     id = serializers.UUIDField()
+    reviewId = serializers.UUIDField(source="review_id")
     imagePath = PhotoPathField("image")
     thumbnailPath = PhotoPathField("thumbnail")
     authorName = serializers.CharField(source="review.get_author_name")

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '../components';
-import { ButtonRow } from '../components/ButtonRow';
+import { Button, ButtonRow, Text } from '../components';
 import { spacing } from '../design';
 import { PhotoStrip } from './PhotoStrip';
 import { MAX_PHOTO_COUNT, type PhotoDraft } from './usePhotoDraft';

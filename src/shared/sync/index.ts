@@ -1,4 +1,9 @@
-export { buildRecordKey, compareByCreationTime, pickChangedFields } from './projection.service';
+export {
+  buildRecordKey,
+  compareByCreationTime,
+  listBlockedEntries,
+  pickChangedFields,
+} from './projection.service';
 export { readRecords } from './records.repository';
 export {
   discardRejectedEntry,

@@ -56,6 +56,17 @@ export function correctRejectedFields(
     : null;
 }
 
+/** Returns the entries that wait for a rejected creation. Parents must precede their children. */
+export function listBlockedEntries(entries: OutboxEntry[]): OutboxEntry[] {
+  const missingKeys = new Set<string | null>();
+  return entries.filter(({ kind, id, operation, fields, rejection }) => {
+    const key = buildRecordKey(kind, id);
+    const isBlocked = missingKeys.has(key) || missingKeys.has(findParentKey(kind, fields));
+    if (operation === 'create' && (isBlocked || rejection !== null)) missingKeys.add(key);
+    return isBlocked;
+  });
+}
+
 /** An update carries only these, so that it leaves another phone's edits to other fields alone. */
 export function pickChangedFields<Edited extends Fields>(
   original: NoInfer<Edited>,

@@ -27,6 +27,7 @@ export function useRecords<Kind extends RecordKind>(
   return useQuery({
     queryKey: [...buildRecordQueryKey([kind]), accountId, parentKey],
     queryFn: async () => (accountId ? readRecords(database, accountId, kind, parentKey) : []),
+    initialData: accountId ? undefined : [],
     staleTime: Infinity,
   });
 }

@@ -129,6 +129,9 @@ figcaption {
   column-gap: 12px;
   padding: 5px 0 5px 22px;
 }
+.timeline li > :first-child {
+  flex: 1 1 7rem;
+}
 .timeline li::before,
 .timeline li::after {
   content: '';

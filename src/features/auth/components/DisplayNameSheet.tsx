@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { TextField } from '@/shared/components';
-import { FormSheet } from '@/shared/components/FormSheet';
+import { FormSheet, TextField } from '@/shared/components';
 import { useServices } from '@/shared/services';
 import { saveMutations } from '@/shared/sync';
 

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { EmptyState, ErrorState, Screen, Skeleton } from '@/shared/components';
-import { CardList } from '@/shared/components/CardList';
+import { CardList, EmptyState, ErrorState, Screen, Skeleton } from '@/shared/components';
 import { useSession } from '@/shared/sync';
 
 import { SignInButton } from './SignInButton';

@@ -49,6 +49,8 @@ async function handleRefusedToken(services: Services, authorization: unknown): P
   });
   // If the token stays in the keychain, the server refuses it again on the next launch.
   await clearSession(services).catch(() => undefined);
+  // The account may have been deleted on another phone, so its synced copy does not stay.
+  await removeLocalAccountData(services, session.userId, { keepsOutbox: true });
 }
 
 async function clearSession(services: Services): Promise<void> {

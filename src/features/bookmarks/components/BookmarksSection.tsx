@@ -80,7 +80,7 @@ function NoBookmarks(): ReactNode {
 const styles = StyleSheet.create({
   tiles: { marginHorizontal: -spacing.lg },
   tilesContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  picture: { height: 120, overflow: 'hidden' },
+  picture: { height: 156, overflow: 'hidden' },
   invitation: { gap: spacing.xs, padding: spacing.lg },
   explanation: { marginBottom: spacing.sm },
 });

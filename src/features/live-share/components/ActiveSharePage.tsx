@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountAction } from '@/features/auth';
 import {
   Button,
+  ButtonRow,
   Card,
   ListGroup,
   ListRow,
@@ -13,7 +14,6 @@ import {
   useConfirm,
   useToast,
 } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
 import { spacing } from '@/shared/design';
 import { formatDayAndTime } from '@/shared/format';
 import { useServices } from '@/shared/services';

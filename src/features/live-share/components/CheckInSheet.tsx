@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccountAction } from '@/features/auth';
 import { useRequestLocation } from '@/features/map';
-import { Chip, Notice, TextField } from '@/shared/components';
-import { FormSheet } from '@/shared/components/FormSheet';
+import { Chip, FormSheet, Notice, TextField } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatAge, joinDetails } from '@/shared/format';
 import { useCurrentTime } from '@/shared/hooks';

@@ -1,8 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactNode } from 'react';
 
-import { Text } from '@/shared/components';
-import { DateTimeField } from '@/shared/components/DateTimeField';
+import { DateTimeField, Text } from '@/shared/components';
 import { useCurrentTime } from '@/shared/hooks';
 
 import { findReturnTimeProblem } from '../services/sharePlan.service';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { useAccountAction } from '@/features/auth';
-import { FormSheet } from '@/shared/components/FormSheet';
+import { FormSheet } from '@/shared/components';
 import { useCurrentTime } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 import { saveMutations } from '@/shared/sync';

@@ -21,4 +21,4 @@ export function RoutePicture({ placeId }: { placeId: string | null | undefined }
   );
 }
 
-const styles = StyleSheet.create({ picture: { height: 144, overflow: 'hidden' } });
+const styles = StyleSheet.create({ picture: { height: 160, overflow: 'hidden' } });

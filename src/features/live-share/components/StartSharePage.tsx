@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useAccountAction } from '@/features/auth';
 import {
   Button,
+  ButtonRow,
   Card,
   ListRow,
   Notice,
@@ -15,7 +16,6 @@ import {
   Text,
   TextField,
 } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
 import { spacing } from '@/shared/design';
 import { useCurrentTime } from '@/shared/hooks';
 import { useLeaveConfirmation } from '@/shared/hooks/useLeaveConfirmation';
@@ -106,8 +106,7 @@ export function StartSharePage({ previousShare, onStart }: StartSharePageProps):
         />
       )}
       <Text color="textSecondary">
-        Send a private link that shows your route, check-ins and return time. Followers need no app
-        or account.
+        Send a private link to your route, check-ins and return time. Followers need no app.
       </Text>
       <Card hasPadding={false}>
         <RoutePicture placeId={route?.placeId} />

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/shared/api';
-import { Card, Text } from '@/shared/components';
-import { Avatar } from '@/shared/components/Avatar';
+import { Avatar, Card, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatDay } from '@/shared/format';
 import { type DisplayedPhoto, PhotoStrip } from '@/shared/photos';

@@ -64,7 +64,9 @@ export function useOtherReviews(
 export function usePublicPhotos(photos: Schemas['PublicPhoto'][]): DisplayedPhoto[] {
   const { serverUrl } = useServices();
   const canLoad = useCanTransferLargeData();
-  return photos.map(({ id, imagePath, thumbnailPath, authorName, createdAt }) => ({
+  const reportedIds = useRecords('reviewReport').data?.map(({ id }) => id);
+  const shownPhotos = photos.filter(({ reviewId }) => !reportedIds?.includes(reviewId));
+  return shownPhotos.map(({ id, imagePath, thumbnailPath, authorName, createdAt }) => ({
     id,
     uri: canLoad ? serverUrl + imagePath : null,
     thumbnailUri: canLoad ? serverUrl + thumbnailPath : null,

@@ -9,7 +9,9 @@ import {
   useProfile,
 } from '@/features/auth';
 import {
+  Avatar,
   Button,
+  ButtonRow,
   Card,
   ErrorState,
   IconButton,
@@ -21,8 +23,6 @@ import {
   TextField,
   useConfirm,
 } from '@/shared/components';
-import { Avatar } from '@/shared/components/Avatar';
-import { ButtonRow } from '@/shared/components/ButtonRow';
 import { spacing } from '@/shared/design';
 import { useLeaveConfirmation } from '@/shared/hooks/useLeaveConfirmation';
 import { PhotoField, usePhotoDraft } from '@/shared/photos';

@@ -1,8 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Screen, Skeleton, Text } from '@/shared/components';
-import { CardList } from '@/shared/components/CardList';
+import { CardList, Screen, Skeleton, Text } from '@/shared/components';
 
 import { LoadFailureNotice } from '../components/LoadFailureNotice';
 import { OtherReviewCard } from '../components/OtherReviewCard';

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { LastHikeCard, useActivityTotals } from '@/features/activities';
 import { BookmarksSection } from '@/features/bookmarks';
 import { useOfflineSummary } from '@/features/offline';
 import { useUserMapsSummary } from '@/features/user-maps';
 import { useWatchesSummary } from '@/features/watches';
 import { Badge, ListGroup, ListRow, Screen, Section } from '@/shared/components';
+import { formatCount, joinDetails } from '@/shared/format';
 import { useSession } from '@/shared/sync';
+import { useUnits } from '@/shared/units';
 
 import { SyncStatusButton } from '../components/SyncStatusButton';
 
@@ -15,6 +18,8 @@ export function SavedScreen(): ReactNode {
   const navigation = useNavigation();
   const session = useSession();
   const { description: offlineDescription, progressPercent } = useOfflineSummary();
+  const { formatDistance } = useUnits();
+  const totals = useActivityTotals().data;
   const userMapsSummary = useUserMapsSummary();
   const { nextWatchText, activeCount } = useWatchesSummary();
   return (
@@ -34,6 +39,17 @@ export function SavedScreen(): ReactNode {
             onPress={() => navigation.navigate('Offline')}
           />
           <ListRow
+            icon="chart-timeline-variant"
+            tone="secondary"
+            title="Activities"
+            subtitle={
+              totals?.count
+                ? joinDetails(formatCount(totals.count, 'hike'), formatDistance(totals.distanceM))
+                : 'Hikes you record or import'
+            }
+            onPress={() => navigation.navigate('Activities')}
+          />
+          <ListRow
             icon="map-marker-multiple-outline"
             tone="park"
             title="My maps"
@@ -49,6 +65,7 @@ export function SavedScreen(): ReactNode {
             onPress={() => navigation.navigate('Alerts')}
           />
         </ListGroup>
+        <LastHikeCard />
       </Section>
     </Screen>
   );

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccountAction } from '@/features/auth';
-import { Button, Card, Text, useConfirm } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
+import { Badge, Button, ButtonRow, Card, Text, useConfirm } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { useServices } from '@/shared/services';
 import {
@@ -25,8 +24,14 @@ function extractText({ fields }: OutboxEntry): string {
     .join('\n');
 }
 
+interface OutboxEntryCardProps {
+  entry: OutboxEntry;
+  /** Whether it waits for a rejected change. */
+  isBlocked: boolean;
+}
+
 /** An unsent change. A rejected one shows the server's message, and can be retried or discarded. */
-export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
+export function OutboxEntryCard({ entry, isBlocked }: OutboxEntryCardProps): ReactNode {
   const services = useServices();
   const confirm = useConfirm();
   const runAction = useAccountAction();
@@ -35,7 +40,7 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
 
   const handleDiscard = (): void =>
     runAction(async () => {
-      const message = 'It exists only on this phone, so it can’t be recovered.';
+      const message = 'It exists only on this phone. Changes on hold for it are discarded too.';
       if (
         await confirm({
           title: 'Discard this change?',
@@ -53,7 +58,11 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
         <Text variant="bodyStrong">
           {RESOURCES[kind].label} {OPERATION_LABELS[operation]}
         </Text>
-        <SyncBadge record={{ isPending: true, rejection }} />
+        {isBlocked ? (
+          <Badge label="On hold" icon="pause" />
+        ) : (
+          <SyncBadge record={{ isPending: true, rejection }} />
+        )}
       </View>
       {text !== '' && (
         <Text

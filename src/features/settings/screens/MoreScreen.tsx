@@ -5,8 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { DEFAULT_DISPLAY_NAME, SignInButton, useProfile } from '@/features/auth';
 import { useActiveShare } from '@/features/live-share';
-import { Badge, Card, ListGroup, ListRow, Logo, Screen, Section, Text } from '@/shared/components';
-import { Avatar } from '@/shared/components/Avatar';
+import {
+  Avatar,
+  Badge,
+  Card,
+  ListGroup,
+  ListRow,
+  Logo,
+  Screen,
+  Section,
+  Text,
+} from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { SyncBadge, useSession } from '@/shared/sync';
 
@@ -34,6 +43,13 @@ export function MoreScreen(): ReactNode {
               ))
             }
             onPress={() => navigation.navigate('LiveShare')}
+          />
+          <ListRow
+            icon="watch"
+            tone="secondary"
+            title="GPS devices"
+            subtitle="Watches, bike computers and handhelds"
+            onPress={() => navigation.navigate('Devices')}
           />
         </ListGroup>
       </Section>

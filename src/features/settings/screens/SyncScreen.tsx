@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Button, EmptyState, Notice, Screen, Text } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
+import { Button, ButtonRow, EmptyState, Notice, Screen, Text } from '@/shared/components';
 import { formatCount } from '@/shared/format';
 import { useCanTransferLargeData, useIsOnline } from '@/shared/network/connectionStore';
 import { useServices } from '@/shared/services';
-import { requestSync, useOutboxSummary, useSession, useSyncStatus } from '@/shared/sync';
+import {
+  listBlockedEntries,
+  requestSync,
+  useOutboxSummary,
+  useSession,
+  useSyncStatus,
+} from '@/shared/sync';
 
 import { OutboxEntryCard } from '../components/OutboxEntryCard';
 import { SignedOutPage } from '../components/SignedOutPage';
@@ -17,6 +22,7 @@ export function SyncScreen(): ReactNode {
   const arePhotosHeld = !useCanTransferLargeData() && isOnline;
   const { label, icon, tone } = useSyncStatus();
   const { entries = [], entryCount = 0 } = useOutboxSummary().data ?? {};
+  const blockedEntries = listBlockedEntries(entries);
   if (!useSession()) return <SignedOutPage title="Sync" />;
   return (
     <Screen
@@ -48,7 +54,11 @@ export function SyncScreen(): ReactNode {
         />
       )}
       {entries.map((entry) => (
-        <OutboxEntryCard key={entry.sequence} entry={entry} />
+        <OutboxEntryCard
+          key={entry.sequence}
+          entry={entry}
+          isBlocked={blockedEntries.includes(entry)}
+        />
       ))}
       {entryCount > entries.length && (
         <Text color="textSecondary">

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, IconButton } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
+import { Button, ButtonRow, IconButton } from '@/shared/components';
 import { useUnits } from '@/shared/units';
 
 import { PanelHeader } from './PanelHeader';
@@ -27,7 +26,7 @@ function getInstruction({ type, positions, selectedIndex }: ShapeDraft): string 
   if (selectedIndex !== null) return 'Tap where this corner should go.';
   return positions.length < 3
     ? 'Tap the map to add at least 3 corners.'
-    : 'Tap to add a corner, or tap a handle to move it.';
+    : 'Tap to add a corner, or pick one to move.';
 }
 
 /** Instructions, size and actions while a marker is placed or an area is drawn. */

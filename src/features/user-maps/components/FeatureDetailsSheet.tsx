@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { useAccountAction } from '@/features/auth';
-import { TextField } from '@/shared/components';
-import { FormSheet } from '@/shared/components/FormSheet';
+import { FormSheet, TextField } from '@/shared/components';
 import { PhotoField, usePhotoDraft } from '@/shared/photos';
 import { useServices } from '@/shared/services';
 import { pickChangedFields, saveMutations } from '@/shared/sync';

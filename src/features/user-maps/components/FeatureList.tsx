@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListGroup, ListRow } from '@/shared/components';
-import { CardList } from '@/shared/components/CardList';
+import { CardList, ListGroup, ListRow } from '@/shared/components';
 import { compareByCreationTime, SyncBadge } from '@/shared/sync';
 import { useUnits } from '@/shared/units';
 

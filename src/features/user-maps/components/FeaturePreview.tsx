@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAccountAction } from '@/features/auth';
-import { Button, IconButton, Text, useConfirm } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
+import { Button, ButtonRow, IconButton, Text, useConfirm } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { PhotoStrip, useOwnPhotos } from '@/shared/photos';
 import { useServices } from '@/shared/services';

@@ -4,9 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccountAction } from '@/features/auth';
-import { LocateButton, MapCanvas, type MapCanvasHandle, useHomeCamera } from '@/features/map';
-import { Button, Card, useConfirm } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
+import {
+  LocateButton,
+  MapCanvas,
+  type MapCanvasHandle,
+  type MapCanvasProps,
+  useHomeCamera,
+} from '@/features/map';
+import { Button, ButtonRow, Card, useConfirm } from '@/shared/components';
 import { radius, shadows, spacing, useColors } from '@/shared/design';
 import { CONTIGUOUS_US_BOUNDS, type LonLat } from '@/shared/geo/coordinates';
 import { useLayoutSize } from '@/shared/hooks';
@@ -14,6 +19,7 @@ import {
   DISCARD_CHANGES_CONFIRMATION,
   useLeaveConfirmation,
 } from '@/shared/hooks/useLeaveConfirmation';
+import { getUserLocationStore } from '@/shared/location/userLocationStore';
 import { type MapPress, useServices } from '@/shared/services';
 import { saveMutations } from '@/shared/sync';
 
@@ -92,11 +98,15 @@ export function MapEditor({
       selectedFeature && buildHighlightOverlay(selectedFeature.geometry, colors),
     ];
   }, [featureOverlays, draft, selectedFeature, colors]);
-  const [initialView] = useState(() =>
-    features.length > 0
-      ? { bounds: computeFeatureBounds(selectedFeature ? [selectedFeature] : features) }
-      : (homeCamera ?? { bounds: CONTIGUOUS_US_BOUNDS }),
-  );
+  const [initialView] = useState((): MapCanvasProps['initialView'] => {
+    if (features.length > 0)
+      return { bounds: computeFeatureBounds(selectedFeature ? [selectedFeature] : features) };
+    if (homeCamera) return homeCamera;
+    const { fix } = getUserLocationStore(services).getState();
+    return fix
+      ? { center: [fix.lon, fix.lat], zoom: LOCATE_ZOOM }
+      : { bounds: CONTIGUOUS_US_BOUNDS };
+  });
 
   const handleMapPress = (press: MapPress): void => {
     if (draft) onDraftChange(applyPressToDraft(draft, press));

@@ -3,8 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
 import { useAccountAction } from '@/features/auth';
-import { ListGroup, ListRow, SwitchRow, TextField, useConfirm } from '@/shared/components';
-import { FormSheet } from '@/shared/components/FormSheet';
+import {
+  FormSheet,
+  ListGroup,
+  ListRow,
+  SwitchRow,
+  TextField,
+  useConfirm,
+} from '@/shared/components';
 import { useServices } from '@/shared/services';
 import { pickChangedFields, saveMutations } from '@/shared/sync';
 

@@ -26,8 +26,7 @@ export function UserMapsScreen(): ReactNode {
         signedOutTitle="Sign in to make your own maps"
         emptyState={{
           title: 'No maps yet',
-          message:
-            'Mark springs and campsites, outline areas, and add notes and photos. Only you can see them.',
+          message: 'Mark springs and campsites, outline areas, and add private notes and photos.',
           subject: 'forest',
           icon: 'map-marker-multiple-outline',
           children: <Button {...newMapProps} />,

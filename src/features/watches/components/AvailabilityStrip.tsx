@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Notice, Skeleton, Text, Touchable } from '@/shared/components';
-import { FormSheet } from '@/shared/components/FormSheet';
+import { FormSheet, Icon, Notice, Skeleton, Text, Touchable } from '@/shared/components';
 import { spacing, useColors } from '@/shared/design';
 import { formatAge, formatCount, joinDetails } from '@/shared/format';
 import { useCurrentTime } from '@/shared/hooks';

@@ -5,7 +5,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
-import { DateTimeField } from '@/shared/components/DateTimeField';
+import { DateTimeField } from '@/shared/components';
 import { useCurrentTime } from '@/shared/hooks';
 
 import { countNights, createStay, MAX_LEAD_DAYS, MAX_NIGHT_COUNT } from '../services/stay.service';

@@ -6,8 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccountAction } from '@/features/auth';
-import { Notice, SegmentedControl, Text, useToast } from '@/shared/components';
-import { FormSheet } from '@/shared/components/FormSheet';
+import { FormSheet, Notice, SegmentedControl, Text, useToast } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { isOnline } from '@/shared/network/connectionStore';
 import { useServices } from '@/shared/services';

@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Text, TextField } from '@/shared/components';
-import { ButtonRow } from '@/shared/components/ButtonRow';
+import { Button, ButtonRow, Text, TextField } from '@/shared/components';
 import { fontFamilies } from '@/shared/design';
 import { useCurrentTime } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
