@@ -1,5 +1,5 @@
 import type { Map as GlMap } from 'maplibre-gl';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { TerrainView } from '@/platform/map/TerrainView';
 import { WebGlMapRenderer } from '@/platform/map/WebGlMapRenderer';
@@ -11,6 +11,8 @@ declare global {
   interface Window {
     /** The mounted maps, oldest first, for the e2e tests. */
     previewMaps: Set<GlMap>;
+    /** The props of the 3D view, which an e2e test passes on to the phone's exported page. */
+    terrainProps: TerrainRendererProps;
   }
 }
 window.previewMaps = new Set();
@@ -33,5 +35,8 @@ export function PreviewMapRenderer(props: MapRendererProps): ReactNode {
 
 /** The phone's 3D view, without the web view around it. */
 export function PreviewTerrainRenderer(props: TerrainRendererProps): ReactNode {
+  useEffect(() => {
+    window.terrainProps = props;
+  });
   return <TerrainView {...props} onMapCreate={registerPreviewMap} />;
 }

@@ -5,7 +5,7 @@ import type {
 import type { FeatureCollection } from 'geojson';
 
 import { createPointFeature, interpolateByZoom, MAP_FONTS, matchProperty } from '@/features/map';
-import type { PlaceFilters, PlaceKind } from '@/features/places';
+import type { PlaceFilters } from '@/features/places';
 import { colorsByScheme, type ColorScheme, fixedColors } from '@/shared/design';
 import type { LonLat } from '@/shared/geo/coordinates';
 import type { MapOverlay } from '@/shared/services';
@@ -93,10 +93,9 @@ export function buildPinOverlay({
     'all',
     ['!=', ['get', 'id'], selectedPlaceId ?? ''],
     [
-      'case',
-      ['==', ['get', 'kind'], 'trail' satisfies PlaceKind],
-      ['all', true, ...buildTrailConditions(trailFilters)],
-      true,
+      'any',
+      ['!=', ['get', 'kind'], 'trail'],
+      ['all', ['has', 'lengthM'], ...buildTrailConditions(trailFilters)],
     ],
   ];
   const id = indexedPins ? 'indexed-pins' : 'place-pins';

@@ -14,7 +14,10 @@ export function interpolateByZoom(...stops: [number, number | string][]): Expres
 }
 
 export function matchProperty(property: string, values: string[]): ExpressionSpecification {
-  return ['match', ['get', property], values, true, false];
+  return [
+    'any',
+    ...values.map((value): ExpressionSpecification => ['==', ['get', property], value]),
+  ];
 }
 
 /** Formats a whole number below 1,000,000 with a thousands comma. */
