@@ -56,7 +56,8 @@ test('Saved and More', async ({ app, account, page, stack, saveScreenshot }) => 
   await app.scrollToHeading('About');
   await saveScreenshot('more-about');
   await app.getButton(/^Data sources/).click();
-  await app.getText('Base map and terrain').waitFor();
+  await app.scrollToHeading('Live conditions');
+  await expect(app.getText('Checking…')).toHaveCount(0);
   await saveScreenshot('data-sources');
   await app.getButton('Back').click();
   await app.getButton(/^Privacy/).click();

@@ -13,7 +13,8 @@ import { buildLocationFix, buildPlace } from '@test/placeFactories';
 import { renderApp } from '@test/renderApp';
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 }
 
 function renderPlace(services: TestServices) {

@@ -17,6 +17,8 @@ import { formatCount, formatRecentDay, joinDetails } from '@/shared/format';
 import { useOpenUrl } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 
+import { LiveFeedsSection } from '../components/LiveFeedsSection';
+
 /** The datasets that the server has imported, by publisher, with license and last refresh. */
 export function DataSourcesScreen(): ReactNode {
   const api = getApiClient(useServices());
@@ -67,6 +69,7 @@ export function DataSourcesScreen(): ReactNode {
           </ListGroup>
         </Section>
       ))}
+      <LiveFeedsSection />
       {mapCredit ? (
         <Section title="Map">
           <ListGroup>
