@@ -39,14 +39,14 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
   map: ({ page }, provide) => provide(new MapDriver(page)),
   saveScreenshot: ({ page, map, fontScale }, provide, { project }) =>
     provide(async (name) => {
+      // Images outside the viewport load lazily.
       await page.waitForFunction(() =>
-        [...document.images].every(
-          (image) =>
-            image.complete ||
-            !image.checkVisibility() ||
-            image.getBoundingClientRect().top > innerHeight ||
-            image.getBoundingClientRect().left > innerWidth,
-        ),
+        [...document.images].every((image) => {
+          const { top, bottom, left, right } = image.getBoundingClientRect();
+          return (
+            image.complete || bottom <= 0 || right <= 0 || top > innerHeight || left > innerWidth
+          );
+        }),
       );
       await map.waitUntilIdle();
       if (fontScale !== 1) await page.evaluate(applyFontScale, fontScale);

@@ -32,7 +32,6 @@ export function buildAppIconFiles(): Map<string, Uint8Array> {
     // Android masks an adaptive icon to its central two thirds.
     ['adaptive-icon.png', drawAppIcon(0.6)],
     ['monochrome-icon.png', drawAppIcon(0.6, { fill: fixedColors.white })],
-    ['notification-icon.png', drawAppIcon(1, { fill: fixedColors.white })],
     ['splash-icon.png', drawAppIcon(0.8)],
   ]);
 }
