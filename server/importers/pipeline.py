@@ -59,7 +59,9 @@ def run_import(
             and record.kind == PlaceKind.TRAIL
             and preferred_lines.measure_coverage(record.geometry) > MAX_DUPLICATED_FRACTION
         ):
-            report.rejections.append(Rejection(record.external_id, "duplicates an agency's line", keeps_stored_row=False))
+            report.rejections.append(
+                Rejection(record.external_id, "duplicates an agency's line", keeps_stored_row=False)
+            )
         else:
             records.append(record)
 

@@ -83,7 +83,7 @@ def derive_waypoints(trail: Place) -> Iterator[LongTrailPoint]:
     ).order_by("source__priority", "external_id")
     points = [build_waypoint(trail, landmark) for landmark in landmarks]
     locate_waypoints(line, points)
-    listed_miles = defaultdict(list)
+    listed_miles: dict[tuple[str, bool | None], list[float]] = defaultdict(list)
     pairs = zip(landmarks, points, strict=True)
     for landmark, point in sorted(pairs, key=lambda pair: pair[1].offset_m):
         if point.offset_m > WAYPOINT_RULES[landmark.kind][1]:
