@@ -141,6 +141,11 @@ export function startSimulatedWalk(services: Services): void {
     hasLoaded = true;
   });
   walkStore.subscribe(applyScreenLock);
-  setInterval(() => void advanceWalk(walkStore.getState().speedFactor, 1, 1), 1000);
+  const scheduleTick = (): void =>
+    void setTimeout(
+      () => advanceWalk(walkStore.getState().speedFactor, 1, 1).finally(scheduleTick),
+      1000,
+    );
+  scheduleTick();
   window.simulatedWalk = { store: walkStore, advanceWalk };
 }

@@ -20,7 +20,7 @@ import { HikeDriver } from '../support/HikeDriver';
 
 const DAY_MS = 86_400_000;
 const START_OF_HIKE_MS = Date.parse('1970-01-01T07:00-08:00');
-const TRAIL_QUERIES = { real: 'Half Dome', demo: 'Mount Larkspur' };
+const TRAIL_QUERIES = { real: 'Half Dome', demo: 'Mount Juniper' };
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '@/shared/components';
 import { spacing } from '@/shared/design';
-import { formatMinutes, joinDetails } from '@/shared/format';
+import { joinDetails } from '@/shared/format';
 import { useUnits } from '@/shared/units';
 
 import { TrackThumbnail } from './TrackThumbnail';
-import { formatActivityDate } from '../services/activityText.service';
+import { formatActivityDate, formatTimer } from '../services/activityText.service';
 import type { ActivitySummary } from '../types';
 
 interface ActivityRowProps {
@@ -40,7 +40,7 @@ export function ActivityRow({ activity, label }: ActivityRowProps): ReactNode {
             {joinDetails(
               formatDistance(distanceM),
               gainM !== null && formatHeight(gainM),
-              durationS !== null && formatMinutes(durationS / 60),
+              durationS !== null && formatTimer(durationS),
             )}
           </Text>
         </View>

@@ -72,7 +72,7 @@ export function OffRouteBanner({
         <Text
           variant="label"
           maxFontSizeMultiplier={1.3}
-          style={[styles.ink, styles.fill, styles.centered]}
+          style={[styles.ink, styles.fill, styles.adviceText]}
         >
           {nowMs - fixTimeMs > STALE_FIX_AGE_MS
             ? `No GPS. This is where you were ${formatAge(fixTimeMs, nowMs)}.`
@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   fill: { flex: 1 },
-  centered: { textAlign: 'center' },
+  adviceText: { paddingVertical: 6, textAlign: 'center' },
   ink: { color: fixedColors.ink },
 });

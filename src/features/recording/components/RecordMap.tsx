@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { buildTrackOverlay } from '@/features/activities';
 import { HazardMap } from '@/features/hazards';
@@ -17,28 +17,35 @@ import { getTrackLines } from '@/shared/track';
 
 import type { MapInsets } from './MapFrame';
 import { usePositionTracking } from '../hooks/usePositionTracking';
-import { buildDeviationOverlay } from '../services/deviationOverlay.service';
+import {
+  buildDeviationOverlay,
+  buildRouteAheadOverlay,
+} from '../services/guidanceOverlays.service';
 import { convertToSharedRoute } from '../services/plannedRoute.service';
 import { listSegments } from '../services/trackFilter.service';
 import { useRecordingState } from '../store/recordingStore';
 
 const SCALE_AND_CREDIT_HEIGHT = 56;
+// On less map than this, the button would cover the hiker or the way back to the route.
+const MIN_MAP_HEIGHT_FOR_SHARE_BUTTON = 240;
 
 /** The route, the live track and the way back to the route, centered on the hiker until dragged. */
 export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
   const colors = useColors();
+  const mapHeight = useWindowDimensions().height - topInset - bottomInset;
   const homeCamera = useHomeCamera();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const hasRecording = useRecordingState(({ recording }) => recording !== null);
   const route = useRecordingState((state) => state.route);
+  const match = useRecordingState(({ guidance }) => guidance.matcher?.match);
   const lastNode = useRecordingState(({ track }) => track.lastNode);
   const deviation = useRecordingState(({ guidance }) =>
     guidance.isOffRoute ? guidance.deviation : null,
   );
   const setIsTracking = usePositionTracking(mapRef, {
     isMapReady,
-    isOffRoute: deviation !== null,
+    deviation,
     centerOffsetPx: (bottomInset - topInset) / 2,
   });
   const [initialView] = useState(() =>
@@ -56,9 +63,10 @@ export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
     () => [
       routeOverlay,
       trackOverlay,
+      route && match && buildRouteAheadOverlay(route.index, match),
       deviation && buildDeviationOverlay(deviation, colors.caution),
     ],
-    [routeOverlay, trackOverlay, deviation, colors],
+    [routeOverlay, trackOverlay, route, match, deviation, colors],
   );
 
   return (
@@ -76,7 +84,7 @@ export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
           if (isUserGesture) setIsTracking(false);
         }}
       />
-      {hasRecording && (
+      {hasRecording && mapHeight >= MIN_MAP_HEIGHT_FOR_SHARE_BUTTON && (
         <View style={[styles.shareButton, { bottom: bottomInset + SCALE_AND_CREDIT_HEIGHT }]}>
           <LiveShareButton route={route && convertToSharedRoute(route)} />
         </View>

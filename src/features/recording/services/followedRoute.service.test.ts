@@ -1,3 +1,4 @@
+import { measureLines } from '@/shared/track';
 import { buildLine, buildPlannedRoute } from '@test/walkFactories';
 
 import { computeFollowProgress, prepareRoute } from './followedRoute.service';
@@ -19,6 +20,10 @@ it.each([
   expect(
     computeFollowProgress(STEADY_CLIMB, { progressM, isReversed }).remainingClimbM,
   ).toBeCloseTo(expectedClimbM);
+});
+
+it('slices the index inside an edge', () => {
+  expect(measureLines(STEADY_CLIMB.index.sliceEdges(700, 1300)).lengthM).toBeCloseTo(300, 0);
 });
 
 it('reports an unknown remaining climb without a profile', () => {

@@ -42,13 +42,21 @@ export function readFixPage(
 }
 
 export async function insertFixes(executor: SqlExecutor, fixes: RecordedFix[]): Promise<void> {
-  for (const { timestampMs, intervalIndex, lon, lat, altitudeM, accuracyM, speedMps } of fixes)
-    await executor.execute(
-      `INSERT OR IGNORE INTO recording_fixes
-         (timestamp_ms, interval_index, lon, lat, altitude_m, accuracy_m, speed_mps)
-       VALUES (?, ?, ?, ?, ?, ?, ?)`,
-      [timestampMs, intervalIndex, lon, lat, altitudeM, accuracyM, speedMps],
-    );
+  if (fixes.length === 0) return;
+  await executor.execute(
+    `INSERT OR IGNORE INTO recording_fixes
+       (timestamp_ms, interval_index, lon, lat, altitude_m, accuracy_m, speed_mps)
+     VALUES ${fixes.map(() => '(?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
+    fixes.flatMap((fix) => [
+      fix.timestampMs,
+      fix.intervalIndex,
+      fix.lon,
+      fix.lat,
+      fix.altitudeM,
+      fix.accuracyM,
+      fix.speedMps,
+    ]),
+  );
 }
 
 export async function deleteRecording(executor: SqlExecutor): Promise<void> {

@@ -23,6 +23,8 @@ export interface RouteIndex {
   lengthM: number;
   /** Returns one candidate for each time that the route passes near `position`, nearest first. */
   findCandidates(position: LonLat): RouteCandidate[];
+  /** Returns the route between two distances from its start, as one line for each edge. */
+  sliceEdges(startM: number, endM: number): LonLat[][];
 }
 
 interface ProjectedVertex extends PlanarPoint {
@@ -35,6 +37,13 @@ interface Edge {
   isLineStart: boolean;
   /** The vertex after `end`, unless the line ends there. */
   next: ProjectedVertex | undefined;
+}
+
+function interpolatePosition(start: PlanarPoint, end: PlanarPoint, fraction: number): LonLat {
+  return unprojectFromMercator(
+    start.x + (end.x - start.x) * fraction,
+    start.y + (end.y - start.y) * fraction,
+  );
 }
 
 /** Builds an R-tree over the edges of `lines`, which must have a positive length. */
@@ -84,10 +93,10 @@ export function buildRouteIndex(lines: LonLat[][]): RouteIndex {
       // Only local minima count: at a vertex, the adjacent edge may come nearer.
       if (fraction === 0 && !isLineStart) continue;
       if (fraction === 1 && next && projectOntoSegment(point, end, next).fraction > 0) continue;
-      const interpolate = (from: number, to: number): number => from + (to - from) * fraction;
       candidates.push({
-        position: unprojectFromMercator(interpolate(start.x, end.x), interpolate(start.y, end.y)),
-        distanceAlongM: interpolate(start.distanceAlongM, end.distanceAlongM),
+        position: interpolatePosition(start, end, fraction),
+        distanceAlongM:
+          start.distanceAlongM + (end.distanceAlongM - start.distanceAlongM) * fraction,
         offsetM: distance * metersPerUnit,
       });
     }
@@ -96,5 +105,17 @@ export function buildRouteIndex(lines: LonLat[][]): RouteIndex {
     return candidates.filter(({ offsetM }) => offsetM <= maxOffsetM);
   }
 
-  return { lengthM, findCandidates };
+  const sliceEdges = (startM: number, endM: number): LonLat[][] =>
+    edges
+      .filter(({ start, end }) => end.distanceAlongM > startM && start.distanceAlongM < endM)
+      .map(({ start, end }) =>
+        [startM, endM]
+          .map(
+            (distanceM) =>
+              (distanceM - start.distanceAlongM) / (end.distanceAlongM - start.distanceAlongM),
+          )
+          .map((fraction) => interpolatePosition(start, end, Math.min(Math.max(fraction, 0), 1))),
+      );
+
+  return { lengthM, findCandidates, sliceEdges };
 }

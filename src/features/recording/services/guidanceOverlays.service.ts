@@ -1,10 +1,31 @@
-import { createPointFeature } from '@/features/map';
+import { buildRouteOverlay, createPointFeature } from '@/features/map';
 import { fixedColors } from '@/shared/design';
 import type { MapOverlay } from '@/shared/services';
 
 import type { RouteDeviation } from './guidance.service';
+import type { RouteIndex } from './routeIndex.service';
+import type { RouteMatch } from './routeMatcher.service';
 
-const SOURCE_ID = 'deviation';
+const DEVIATION_ID = 'deviation';
+const ROUTE_AHEAD_ID = 'route-ahead';
+const ROUTE_AHEAD_M = 600;
+
+/** The next stretch of the route, drawn over the track, which would hide it on the way back. */
+export function buildRouteAheadOverlay(
+  index: RouteIndex,
+  { progressM, isReversed }: RouteMatch,
+): MapOverlay {
+  const startM = isReversed ? index.lengthM - progressM - ROUTE_AHEAD_M : progressM;
+  const coordinates = index.sliceEdges(startM, startM + ROUTE_AHEAD_M);
+  return {
+    id: ROUTE_AHEAD_ID,
+    slot: 'tracks',
+    source: { type: 'geojson', data: { type: 'MultiLineString', coordinates } },
+    layers: buildRouteOverlay([]).layers.flatMap((layer) =>
+      layer.type === 'line' ? { ...layer, id: `${layer.id}-ahead`, source: ROUTE_AHEAD_ID } : [],
+    ),
+  };
+}
 
 /** A dotted line from the hiker to the nearest point of the route. */
 export function buildDeviationOverlay(
@@ -12,7 +33,7 @@ export function buildDeviationOverlay(
   lineColor: string,
 ): MapOverlay {
   return {
-    id: SOURCE_ID,
+    id: DEVIATION_ID,
     slot: 'markers',
     source: {
       type: 'geojson',
@@ -32,14 +53,14 @@ export function buildDeviationOverlay(
       {
         id: 'deviation-line',
         type: 'line',
-        source: SOURCE_ID,
+        source: DEVIATION_ID,
         layout: { 'line-cap': 'round' },
         paint: { 'line-color': lineColor, 'line-width': 4, 'line-dasharray': [0.01, 2] },
       },
       {
         id: 'deviation-target',
         type: 'circle',
-        source: SOURCE_ID,
+        source: DEVIATION_ID,
         filter: ['has', 'isTarget'],
         paint: {
           'circle-radius': 4.5,
