@@ -38,5 +38,8 @@ export function PreviewTerrainRenderer(props: TerrainRendererProps): ReactNode {
   useEffect(() => {
     window.terrainProps = props;
   });
-  return <TerrainView {...props} onMapCreate={registerPreviewMap} />;
+  // Like the native bridge, this passes on a plain Error, which maplibre-gl can send to its worker.
+  const readResource = (path: string): Promise<string> =>
+    props.readResource(path).catch((error: unknown) => Promise.reject(new Error(String(error))));
+  return <TerrainView {...props} readResource={readResource} onMapCreate={registerPreviewMap} />;
 }

@@ -1,4 +1,5 @@
 interface ReactFiber {
+  type: unknown;
   return: ReactFiber | null;
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 }
@@ -17,7 +18,8 @@ export function applyFontScale(fontScale: number): void {
       key.startsWith('__reactFiber'),
     )?.[1] as ReactFiber | null;
     let scale = fontScale;
-    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+    // The components between this element and the next DOM element above it.
+    while ((fiber = fiber?.return ?? null) && typeof fiber.type !== 'string') {
       const props = fiber.memoizedProps;
       scale = Math.min(
         scale,

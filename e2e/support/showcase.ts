@@ -1,9 +1,5 @@
-import type { LonLat } from '@/shared/geo/coordinates';
-
 /** Places that the screenshots use, by dataset. */
 export const SHOWCASE = {
   real: { hike: 'Half Dome', queryText: 'dome', campground: 'Upper Pines' },
   demo: { hike: 'Mount Larkspur', queryText: 'lake', campground: 'Larkspur Meadow Campground' },
 };
-
-export const CONTIGUOUS_US_CENTER: LonLat = [-98.58, 39.83];

@@ -56,7 +56,7 @@ def render_relief(
 
 def blend_color(colors: Grid, color: str, opacity: Grid) -> Grid:
     rgb = np.array(ImageColor.getrgb(color), np.float32)
-    return colors + (rgb - colors) * opacity[..., np.newaxis].astype(np.float32)
+    return np.asarray(colors + (rgb - colors) * opacity[..., np.newaxis].astype(np.float32))
 
 
 def shade_terrain(grid: Grid, column_width: float, row_height: float) -> Grid:
