@@ -152,6 +152,9 @@ LOGGING = {
         "django.server": {"handlers": [], "level": "NOTSET", "propagate": True},
         # httpx logs each URL at INFO, and a messenger feed URL identifies a user.
         "httpx": {"level": "WARNING"},
+        # These list every task at INFO whenever a process starts.
+        "procrastinate.blueprints": {"level": "WARNING"},
+        "procrastinate.periodic": {"level": "WARNING"},
     },
 }
 
