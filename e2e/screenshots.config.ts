@@ -11,8 +11,15 @@ export default defineConfig<TestOptions>({
   timeout: 400_000,
   use: { ...use, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2) },
   projects: [
-    { name: 'light' },
-    { name: 'dark-wide', use: { colorScheme: 'dark', viewport: { width: 430, height: 932 } } },
+    { name: 'light', use: { hasAccessibilityScan: true } },
+    {
+      name: 'dark-wide',
+      use: {
+        hasAccessibilityScan: true,
+        colorScheme: 'dark',
+        viewport: { width: 430, height: 932 },
+      },
+    },
     { name: 'narrow', use: { viewport: { width: 320, height: 640 } } },
     { name: 'large-text', use: { fontScale: 2 } },
   ],

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { test as baseTest, expect } from '@playwright/test';
 
+import { listSeriousViolations } from './accessibility';
 import { AppDriver } from './AppDriver';
 import { applyFontScale } from './fontScale';
 import { MapDriver } from './MapDriver';
@@ -10,6 +11,7 @@ import { configureStack, ROOT_DIRECTORY } from '../../dev/stack/stack.config';
 
 export interface TestOptions extends StackOptions {
   fontScale: number;
+  hasAccessibilityScan: boolean;
 }
 
 interface Fixtures {
@@ -26,18 +28,19 @@ interface Fixtures {
 export const test = baseTest.extend<TestOptions & Fixtures>({
   stack: [configureStack('e2e'), { option: true }],
   fontScale: [1, { option: true }],
+  hasAccessibilityScan: [false, { option: true }],
   app: async ({ page }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     page.on('console', (message) => {
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
-        console.error(`[browser] ${message.text()}`);
+        pageErrors.push(new Error(message.text()));
     });
     await provide(new AppDriver(page));
     expect(pageErrors).toEqual([]);
   },
   map: ({ page }, provide) => provide(new MapDriver(page)),
-  saveScreenshot: ({ page, map, fontScale }, provide, { project }) =>
+  saveScreenshot: ({ page, map, fontScale, hasAccessibilityScan }, provide, { project }) =>
     provide(async (name) => {
       // Images outside the viewport load lazily.
       await page.waitForFunction(() =>
@@ -57,6 +60,7 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
         path: `${ROOT_DIRECTORY}/screenshots/${project.name}/${name}.png`,
         animations: 'disabled',
       });
+      if (hasAccessibilityScan) expect.soft(await listSeriousViolations(page), name).toEqual([]);
     }),
   runManagementCommand: ({ stack }, provide) =>
     provide((...commandArguments) =>

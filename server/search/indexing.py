@@ -5,12 +5,12 @@ from typing import Any
 
 import shapely
 from django.contrib.gis.db.models.functions import AsWKB
-from django.contrib.gis.geos import Point
 from django.db import connection, transaction
 from django.db.models import F
 from django.db.models.functions import Now
 
-from common.geometry import TO_WEB_MERCATOR, WEB_MERCATOR_SRID, WORLD_WIDTH_M
+from common.bulk import upsert_rows
+from common.geometry import TO_WEB_MERCATOR, WORLD_WIDTH_M
 from places.models import Place, PlaceKind, RouteType
 from search.models import ALL_PINS_ZOOM, PlaceSummary, RemovedSummary
 from search.sphere import compute_unit_vector
@@ -19,7 +19,7 @@ from search.text import build_acronym, build_search_text
 BATCH_SIZE = 2000
 PIN_CELLS_PER_TILE_SIDE = 12
 
-PLACE_COLUMNS = ("kind", "name", "area_name", "state_code", "photo_url", "photo_credit", "point")
+PLACE_COLUMNS = ("kind", "name", "area_name", "state_code", "photo_url", "photo_credit")
 RELATED_COLUMNS = {
     "route_type": F("trail__route_type"),
     "trailhead_name": F("trail__trailhead_name"),
@@ -32,9 +32,18 @@ RELATED_COLUMNS = {
     "campground_type": F("campground__type"),
     "price_usd": F("campground__price_usd"),
     "site_count": F("campground__site_count"),
+    # Kept until `refresh_aggregates` recomputes it.
+    "pin_min_zoom": F("summary__pin_min_zoom"),
 }
-COPIED_COLUMNS = (*PLACE_COLUMNS, *RELATED_COLUMNS)
-COMPARED_COLUMNS = (*COPIED_COLUMNS, "search_text", "pin", "pin_priority")
+COMPARED_COLUMNS = (
+    "place_id",
+    *PLACE_COLUMNS,
+    *RELATED_COLUMNS,
+    "lon",
+    "lat",
+    "search_text",
+    "pin_priority",
+)
 
 
 def index_places(place_ids: Iterable[str]) -> None:
@@ -56,58 +65,57 @@ def replace_removed_summaries(place_ids: list[str]) -> None:
 
 def index_batch(place_ids: list[str]) -> None:
     replace_removed_summaries(place_ids)
-    stored_summaries = PlaceSummary.objects.only(*COMPARED_COLUMNS).in_bulk(place_ids)
+    stored_summaries = PlaceSummary.objects.filter(place_id__in=place_ids)
+    stored_values = set(stored_summaries.values_list(*COMPARED_COLUMNS, AsWKB("pin")))
     rows = Place.objects.filter(id__in=place_ids, removed_at=None).values(
-        "id", *PLACE_COLUMNS, geometry_wkb=AsWKB("geometry"), **RELATED_COLUMNS
+        "id",
+        *PLACE_COLUMNS,
+        **RELATED_COLUMNS,
+        point_wkb=AsWKB("point"),
+        geometry_wkb=AsWKB("geometry"),
+        # The offline index's cursor compares this with the database's own clock.
+        indexed_at=Now(),
     )
-    summaries = [build_summary(dict(row)) for row in rows]
-    PlaceSummary.objects.bulk_create(
-        [
-            summary
-            for summary in summaries
-            if has_changed(summary, stored_summaries.get(summary.pk))
-        ],
-        update_conflicts=True,
-        unique_fields=["place"],
-        update_fields=[*COMPARED_COLUMNS, "lon", "lat", "x", "y", "z", "indexed_at"],
-    )
+    summaries = (build_summary(dict(row)) for row in rows)
+    changed_summaries = [
+        summary
+        for summary in summaries
+        if (*(summary[column] for column in COMPARED_COLUMNS), summary["pin"].wkb)
+        not in stored_values
+    ]
+    upsert_rows(PlaceSummary, changed_summaries, ["place_id"])
 
 
-def has_changed(summary: PlaceSummary, stored_summary: PlaceSummary | None) -> bool:
-    return stored_summary is None or any(
-        getattr(summary, column) != getattr(stored_summary, column) for column in COMPARED_COLUMNS
-    )
-
-
-def build_summary(row: dict[str, Any]) -> PlaceSummary:
-    lon, lat = row["point"].coords
+def build_summary(row: dict[str, Any]) -> dict[str, Any]:
+    point = shapely.from_wkb(row["point_wkb"])
+    lon, lat = point.coords[0]
     x, y, z = compute_unit_vector(lon, lat)
     # Users add the kind to a name ("half dome trail") and abbreviate long trails ("pct").
     alias = build_acronym(row["name"]) if row["kind"] == PlaceKind.LONG_TRAIL else row["kind"]
-    return PlaceSummary(
-        place_id=row["id"],
-        search_text=build_search_text(row["name"], row["area_name"], alias),
-        lon=lon,
-        lat=lat,
-        x=x,
-        y=y,
-        z=z,
-        pin=compute_pin_position(row),
-        pin_priority=compute_pin_priority(row),
-        indexed_at=Now(),
-        **{column: row[column] for column in COPIED_COLUMNS},
-    )
+    return {
+        **row,
+        "place_id": row["id"],
+        "search_text": build_search_text(row["name"], row["area_name"], alias),
+        "point": point,
+        "lon": lon,
+        "lat": lat,
+        "x": x,
+        "y": y,
+        "z": z,
+        "pin": compute_pin_position(row),
+        "pin_priority": compute_pin_priority(row),
+    }
 
 
-def compute_pin_position(row: dict[str, Any]) -> Point:
+def compute_pin_position(row: dict[str, Any]) -> shapely.Point:
     """Put a route's pin along its line, because many routes share one trailhead."""
-    position = row["point"]
-    geometry = shapely.from_wkb(bytes(row["geometry_wkb"]))
+    position = shapely.from_wkb(row["point_wkb"])
+    geometry = shapely.from_wkb(row["geometry_wkb"])
     if isinstance(geometry, shapely.LineString | shapely.MultiLineString):
         # The middle of an out-and-back route is its destination, whose label the pin would hide.
         fraction = 0.4 if row["route_type"] == RouteType.OUT_AND_BACK else 0.5
         position = geometry.interpolate(fraction, normalized=True)
-    return Point(TO_WEB_MERCATOR.transform(position.x, position.y), srid=WEB_MERCATOR_SRID)
+    return shapely.Point(TO_WEB_MERCATOR.transform(*position.coords[0]))
 
 
 def compute_pin_priority(row: dict[str, Any]) -> float:

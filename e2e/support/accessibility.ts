@@ -1,0 +1,20 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+/** Returns axe's serious and critical findings within the app. */
+export async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    // A phone scrolls by touch and has no document title.
+    .disableRules(['scrollable-region-focusable', 'document-title'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ html, failureSummary }) =>
+          `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`,
+      ),
+    );
+}
