@@ -150,6 +150,7 @@ test('My maps', async ({ app, account, map, page, stack, saveScreenshot }) => {
   await map.tapPosition([lon + 0.007, lat + 0.007]);
   await app.setDevice({ connectionType: 'none' });
   await app.getButton('Done').click();
+  await expect(app.getButton('Save')).toBeInViewport();
   await page.getByLabel('Name', { exact: true }).fill('Cold spring');
   await page.getByLabel('Note').fill('Running well in late August. Filter first.');
   await account.addPhoto(await account.loadPicture(PLACE_NAMES[stack.dataset][1]));

@@ -72,6 +72,7 @@ test('Follow my hike', async ({ app, account, page, stack, saveScreenshot }) => 
   await page.getByRole('checkbox', { name: 'All good' }).click();
   await saveScreenshot('live-share-check-in');
   await app.getButton('Send check-in').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await saveScreenshot('live-share-offline');
   await app.setDevice({ connectionType: 'wifi' });
   await app

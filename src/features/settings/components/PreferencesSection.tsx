@@ -28,7 +28,7 @@ export function PreferencesSection(): ReactNode {
           label="Units"
           options={[
             { value: 'imperial', label: 'Miles, feet' },
-            { value: 'metric', label: 'Kilometers, meters' },
+            { value: 'metric', label: 'Km, meters' },
           ]}
           value={usePreference('unitSystem')}
           onChange={handleUnitsChange}

@@ -9,6 +9,7 @@ import {
   MapCanvas,
   type MapCanvasHandle,
   type MapCanvasProps,
+  unprojectPixel,
   useHomeCamera,
 } from '@/features/map';
 import { Button, ButtonRow, Card, useConfirm } from '@/shared/components';
@@ -44,6 +45,8 @@ import {
 import type { FeatureGeometry, MapFeature } from '../types';
 
 const LOCATE_ZOOM = 14;
+// A selected feature's panel can reach a little above the map's center.
+const PANEL_CLEARANCE_PX = 90;
 const ESTIMATED_PANEL_HEIGHT = 68;
 const DISCARD_SHAPE_CONFIRMATION = {
   ...DISCARD_CHANGES_CONFIRMATION,
@@ -108,9 +111,24 @@ export function MapEditor({
       : { bounds: CONTIGUOUS_US_BOUNDS };
   });
 
+  const moveAbovePanel = ([, lat]: LonLat): void => {
+    const camera = mapRef.current?.getCamera();
+    if (!camera) return;
+    const [centerLon, centerLat] = camera.center;
+    const [, lowestVisibleLat] = unprojectPixel(
+      camera,
+      { width: 0, height: 0 },
+      0,
+      -PANEL_CLEARANCE_PX,
+    );
+    if (lat < lowestVisibleLat)
+      mapRef.current?.moveCamera({ center: [centerLon, centerLat + lat - lowestVisibleLat] });
+  };
   const handleMapPress = (press: MapPress): void => {
-    if (draft) onDraftChange(applyPressToDraft(draft, press));
-    else onSelect(findPressedUserFeature(press)?.featureId);
+    if (draft) return onDraftChange(applyPressToDraft(draft, press));
+    const featureId = findPressedUserFeature(press)?.featureId;
+    onSelect(featureId);
+    if (featureId) moveAbovePanel(press.position);
   };
   const handleLocate = (center: LonLat): void => {
     mapRef.current?.moveCamera({
@@ -139,6 +157,7 @@ export function MapEditor({
       }
       onDraftChange(null);
       onSelect(target.id);
+      if (geometry.type === 'Point') moveAbovePanel(geometry.coordinates as LonLat);
     });
 
   return (
