@@ -4,6 +4,7 @@ import json
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
 
+import shapely
 from django.contrib.gis.db import models
 from django.db import connection, transaction
 
@@ -31,7 +32,8 @@ def copy_rows(
                 values[column] = json.dumps(values[column])
             for column, srid in srids.items():
                 if values[column] is not None:
-                    values[column] = f"SRID={srid};{values[column].wkb.hex()}"
+                    geometry = shapely.set_srid(shapely.from_wkb(bytes(values[column].wkb)), srid)
+                    values[column] = shapely.to_wkb(geometry, hex=True, include_srid=True)
             copy.write_row(tuple(values.values()))
 
 
