@@ -22,6 +22,7 @@ test('signed out and sign-in', async ({ app, account, page, saveScreenshot }) =>
   await app.getButton(/^My maps/).click();
   await saveScreenshot('my-maps-guest');
   await app.getButton('Sign in').click();
+  await expect(app.getButton('Email me a code')).toBeInViewport();
   await page.getByLabel('Email', { exact: true }).fill('robin@');
   await app.getButton('Email me a code').click();
   await page.getByRole('alert').waitFor();
@@ -169,5 +170,6 @@ test('My maps', async ({ app, account, map, page, stack, saveScreenshot }) => {
   await account.writeRecord(session, 'DELETE', 'user-maps/trip');
   await app.setDevice({ connectionType: 'wifi' });
   await app.getButton('View').click();
+  await app.getButton('Try again').waitFor();
   await saveScreenshot('sync-rejected');
 });

@@ -1,3 +1,4 @@
+from smtplib import SMTPRecipientsRefused
 from typing import Any
 
 from django.core.mail import EmailMultiAlternatives
@@ -14,3 +15,10 @@ def build_email(
     html = render_to_string(f"{template_name}.html", {**context, "subject": subject})
     message.attach_alternative(html, "text/html")
     return message
+
+
+def is_recipient_rejected(error: OSError) -> bool:
+    """Return whether the SMTP server refused the address permanently, with a 5xx reply."""
+    return isinstance(error, SMTPRecipientsRefused) and all(
+        reply_code >= 500 for reply_code, _ in error.recipients.values()
+    )

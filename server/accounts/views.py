@@ -11,6 +11,7 @@ from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from accounts import sign_in
+from accounts.emails import is_recipient_rejected
 from accounts.models import PROFILE_RECORD_ID, Profile, User
 from accounts.schema import describe_errors
 from accounts.serializers import CodeDeliverySerializer, SessionSerializer, SignInSerializer
@@ -51,6 +52,8 @@ class SignInCodeView(PublicAPIView):
         try:
             sign_in.send_code(email)
         except OSError as error:
+            if is_recipient_rejected(error):
+                raise ValidationError({"email": "We can’t send email to that address."}) from error
             logger.error("sending a sign-in code failed: %s", type(error).__name__)
             return Response({"detail": "We couldn’t send the email."}, status=503)
         return Response(status=204)

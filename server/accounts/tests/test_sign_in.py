@@ -1,5 +1,5 @@
 from datetime import timedelta
-from smtplib import SMTPServerDisconnected
+from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
@@ -129,9 +129,17 @@ def test_rejects_invalid_address(email):
     assert request_code(email).json()["fieldErrors"] == {"email": "Enter a valid email address."}
 
 
-def test_reports_smtp_failure():
-    with patch("django.core.mail.EmailMessage.send", side_effect=SMTPServerDisconnected):
-        assert request_code().status_code == 503
+@pytest.mark.parametrize(
+    ("error", "expected_status"),
+    [
+        (SMTPServerDisconnected(), 503),
+        (SMTPRecipientsRefused({EMAIL: (450, b"Try later")}), 503),
+        (SMTPRecipientsRefused({EMAIL: (501, b"Bad address")}), 400),
+    ],
+)
+def test_reports_smtp_failure(error, expected_status):
+    with patch("django.core.mail.EmailMessage.send", side_effect=error):
+        assert request_code().status_code == expected_status
 
 
 def test_sign_out_revokes_token(owner):

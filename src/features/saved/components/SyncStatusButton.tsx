@@ -23,7 +23,7 @@ export function SyncStatusButton(): ReactNode {
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '62%',
+    maxWidth: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

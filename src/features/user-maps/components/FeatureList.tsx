@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { CardList, ListGroup, ListRow } from '@/shared/components';
-import { compareByCreationTime, SyncBadge } from '@/shared/sync';
+import { joinDetails } from '@/shared/format';
+import { compareByCreationTime } from '@/shared/sync';
 import { useUnits } from '@/shared/units';
 
 import { describeGeometry, getFeatureTitle } from '../services/featureText.service';
@@ -25,8 +26,10 @@ export function FeatureList({ features, onSelect }: FeatureListProps): ReactNode
             icon={SHAPE_DISPLAY[feature.geometry.type].icon}
             tone="park"
             title={getFeatureTitle(feature)}
-            subtitle={describeGeometry(feature.geometry, unitSystem)}
-            trailing={<SyncBadge record={feature} />}
+            subtitle={joinDetails(
+              describeGeometry(feature.geometry, unitSystem),
+              feature.isPending && (feature.rejection ? 'Not synced' : 'Will sync'),
+            )}
             onPress={() => onSelect(feature)}
           />
         </ListGroup>

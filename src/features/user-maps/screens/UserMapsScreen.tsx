@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { RecordListScreen } from '@/features/auth';
-import { Button } from '@/shared/components';
+import { Button, IconButton } from '@/shared/components';
 import { compareByCreationTime, useRecords } from '@/shared/sync';
 
 import { MapSettingsSheet } from '../components/MapSettingsSheet';
@@ -22,7 +22,7 @@ export function UserMapsScreen(): ReactNode {
         query={useRecords('userMap')}
         compareItems={(first, second) => compareByCreationTime(second, first)}
         renderCard={(userMap) => <UserMapCard userMap={userMap} />}
-        headerActions={<Button {...newMapProps} emphasis="text" isCompact />}
+        headerActions={<IconButton {...newMapProps} color="primary" />}
         signedOutTitle="Sign in to make your own maps"
         emptyState={{
           title: 'No maps yet',
