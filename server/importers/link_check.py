@@ -1,4 +1,4 @@
-"""Fetches the curated links, and dates the facts that cite those which answer."""
+"""Records which curated links answer. A page that loads does not verify the rule citing it."""
 
 import logging
 
@@ -7,7 +7,6 @@ from django.utils import timezone
 from common.http import UpstreamError, fetch_bytes
 from importers.models import LinkCheck
 from importers.resolution.curated_rules import load_curated_rules
-from places.models import FactSource
 
 logger = logging.getLogger(__name__)
 
@@ -22,10 +21,6 @@ def check_curated_links() -> None:
             logger.warning("curated link %s failed: %s", rule.url, error)
             LinkCheck.objects.update_or_create(url=rule.url, defaults={"error": str(error)})
         else:
-            now = timezone.now()
             LinkCheck.objects.update_or_create(
-                url=rule.url, defaults={"checked_at": now, "error": ""}
-            )
-            FactSource.objects.filter(source_url=rule.url, method=rule.method).update(
-                checked_at=now
+                url=rule.url, defaults={"checked_at": timezone.now(), "error": ""}
             )

@@ -1,4 +1,4 @@
-"""Applies curated_rules.toml: permit links and published rules that no dataset carries."""
+"""Applies curated_rules.toml: permit links and summaries of rules that no dataset carries."""
 
 import re
 import tomllib
@@ -17,10 +17,18 @@ from places.models import PlaceKind
 class CuratedRule:
     when: dict[str, Any]
     facts: dict[str, Any]
-    source_name: str
+    publisher: str
     url: str
-    method: str
+    method: str = ""
     except_names: str = ""
+    is_fallback: bool = False
+    verified_at: datetime | None = None
+
+    @property
+    def provenance(self) -> Provenance:
+        """The publisher is credited only for a rule that has been compared with its page."""
+        source_name = self.publisher if self.verified_at else "Tarnway’s summary"
+        return Provenance(source_name, self.url, self.verified_at, self.method)
 
     def applies_to(self, values: Mapping[str, Any]) -> bool:
         is_excepted = self.except_names and re.search(self.except_names, values.get("name", ""))
@@ -33,16 +41,13 @@ def load_curated_rules() -> list[CuratedRule]:
     return [CuratedRule(**rule) for rule in document["rules"]]
 
 
-def apply_curated_rules(draft: PlaceDraft, link_dates: Mapping[str, datetime | None]) -> None:
+def apply_curated_rules(draft: PlaceDraft, *, is_fallback: bool) -> None:
     if draft.kind not in (PlaceKind.TRAIL, PlaceKind.LONG_TRAIL):
         return
     values = {**draft.values, "kind": draft.kind, "park_code": draft.park_code}
     for rule in load_curated_rules():
-        if rule.applies_to(values):
-            provenance = Provenance(
-                rule.source_name, rule.url, link_dates.get(rule.url), rule.method
-            )
+        if rule.is_fallback == is_fallback and rule.applies_to(values):
             for name, value in rule.facts.items():
-                draft.offer_fact(name, value, provenance)
+                draft.offer_fact(name, value, rule.provenance)
             if "permit_text" in rule.facts:
-                draft.offer_fact("permit_url", rule.url, provenance)
+                draft.offer_fact("permit_url", rule.url, rule.provenance)

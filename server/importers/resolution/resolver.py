@@ -2,14 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import datetime
 
 from django.db import connection, transaction
 from django.utils import timezone
 from shapely import Point
 
 from common.geometry import convert_to_shapely
-from importers.models import Correction, LinkCheck, SourceRecord
+from importers.models import Correction, SourceRecord
 from importers.resolution.corrections import parse_correction
 from importers.resolution.curated_rules import apply_curated_rules
 from importers.resolution.draft import AMENITY_PREFIX, PlaceDraft, Provenance
@@ -62,11 +61,10 @@ def resolve_batch(place_ids: list[str]) -> list[str]:
     for correction in Correction.objects.filter(place_id__in=place_ids):
         corrections_by_place[correction.place_id].append(correction)
 
-    link_dates = dict(LinkCheck.objects.values_list("url", "checked_at"))
     drafts = [
         draft
         for place_id, records in records_by_place.items()
-        if (draft := merge_records(records, corrections_by_place[place_id], link_dates))
+        if (draft := merge_records(records, corrections_by_place[place_id]))
     ]
     parks = ParkIndex(drafts)
     for draft in drafts:
@@ -82,11 +80,7 @@ def resolve_batch(place_ids: list[str]) -> list[str]:
     return [*write_drafts(drafts), *unlisted_ids]
 
 
-def merge_records(
-    records: list[SourceRecord],
-    corrections: list[Correction],
-    link_dates: dict[str, datetime | None],
-) -> PlaceDraft | None:
+def merge_records(records: list[SourceRecord], corrections: list[Correction]) -> PlaceDraft | None:
     """Return None if no source gives the place a position any longer."""
     primary = next((record for record in records if record.geometry is not None), None)
     if primary is None or primary.geometry is None:
@@ -102,8 +96,9 @@ def merge_records(
     draft.sources["geometry"] = get_provenance(primary, "geometry")
     apply_corrections(draft, corrections)
     offer_records(draft, [row for row in records if row.source.priority < COMMUNITY_PRIORITY])
-    apply_curated_rules(draft, link_dates)
+    apply_curated_rules(draft, is_fallback=False)
     offer_records(draft, [row for row in records if row.source.priority >= COMMUNITY_PRIORITY])
+    apply_curated_rules(draft, is_fallback=True)
     return draft
 
 
@@ -139,6 +134,8 @@ def get_provenance(record: SourceRecord, fact_name: str) -> Provenance:
 def derive_effort(draft: PlaceDraft) -> None:
     length_m, gain_m = draft.values.get("length_m"), draft.values.get("gain_m")
     if length_m is not None and gain_m is not None:
-        provenance = draft.sources["gain_m"]._replace(method="Calculated from distance and climb")
+        provenance = draft.sources["gain_m"]._replace(
+            method="Calculated by Tarnway from distance and climb"
+        )
         draft.offer_fact("est_minutes", estimate_minutes(length_m, gain_m), provenance)
         draft.offer_fact("difficulty", rate_difficulty(length_m, gain_m), provenance)

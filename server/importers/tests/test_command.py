@@ -58,7 +58,7 @@ def test_failed_sources_do_not_stop_the_others(respx_mock):
     [
         (["nps"], "unknown source 'nps'; choose from nps_parks"),
         (["--state", "XX"], "expected a US state"),
-        (["--bbox=1,2,3"], "expected west,south,east,north"),
+        (["--bbox=1,2,3"], "must have 4 values"),
         (["--bbox=-119,37,-120,38"], "west < east"),
         (["ridb", "--file", "absent.zip"], "absent.zip does not exist"),
         (["--file", __file__], "--file needs exactly one SOURCE"),

@@ -1,6 +1,11 @@
 import pytest
+from django.utils import timezone
 
 from importers.link_check import check_curated_links
+from importers.models import LinkCheck
+from importers.records import Supplement
+from importers.resolution.curated_rules import CuratedRule
+from importers.source import COMMUNITY_PRIORITY
 from importers.sources.usfs.sites import name_dispersed_site, parse_water
 from importers.tests.support import (
     build_campground,
@@ -52,16 +57,40 @@ def test_agency_wide_dog_rule_is_labeled_as_one(import_features):
     assert FactSource.objects.get(field="dogsAllowed").method.startswith("Agency-wide rule")
 
 
-@pytest.mark.parametrize(("status_code", "expected_is_dated"), [(200, True), (404, False)])
-def test_curated_link_is_dated_only_once_it_has_been_fetched(
-    import_features, respx_mock, status_code, expected_is_dated
-):
+def test_curated_rule_stays_unverified_after_its_link_loads(import_features, respx_mock):
     import_features("usfs_trails", FOREST_TRAIL)
+    respx_mock.get().respond(200)
+
+    check_curated_links()
+
+    source = FactSource.objects.get(field="permitText")
+    assert (source.source_name, source.checked_at) == ("Tarnway’s summary", None)
+
+
+def test_verified_rule_is_dated_and_credited_to_its_publisher():
+    verified_at = timezone.now()
+
+    rule = CuratedRule({}, {}, "Test agency", "https://agency.example", verified_at=verified_at)
+
+    assert (rule.provenance.source_name, rule.provenance.checked_at) == ("Test agency", verified_at)
+
+
+@pytest.mark.parametrize(("status_code", "expected_has_error"), [(200, False), (404, True)])
+def test_link_check_records_a_failure(db, respx_mock, status_code, expected_has_error):
     respx_mock.get().respond(status_code)
 
     check_curated_links()
 
-    assert (FactSource.objects.get(field="permitText").checked_at is not None) == expected_is_dated
+    assert {bool(check.error) for check in LinkCheck.objects.all()} == {expected_has_error}
+
+
+def test_community_dog_ban_overrides_the_agency_wide_rule(import_features):
+    import_features("usfs_trails", FOREST_TRAIL)
+    dog_ban = Supplement(Place.objects.get().id, "trail", {"dogs_allowed": False})
+
+    import_items([dog_ban], key="community", priority=COMMUNITY_PRIORITY)
+
+    assert Trail.objects.get().dogs_allowed is False
 
 
 @pytest.mark.parametrize(

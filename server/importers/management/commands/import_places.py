@@ -6,7 +6,7 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError
 from django.utils import timezone
 
-from common.geometry import Bounds
+from common.geometry import Bounds, parse_bounds
 from importers.normalization.states import parse_states
 from importers.pipeline import run_import
 from importers.report import EXAMPLE_COUNT
@@ -17,14 +17,9 @@ from importers.waypoints import refresh_waypoints
 
 def parse_box(text: str) -> Bounds:
     try:
-        west, south, east, north = map(float, text.split(","))
+        return parse_bounds(text)
     except ValueError as error:
-        raise ArgumentTypeError(f"expected west,south,east,north, got {text!r}") from error
-    if not (-180 <= west < east <= 180 and -90 <= south < north <= 90):
-        raise ArgumentTypeError(
-            f"expected degrees with west < east and south < north, got {text!r}"
-        )
-    return west, south, east, north
+        raise ArgumentTypeError(str(error)) from error
 
 
 def parse_state(text: str) -> str:
