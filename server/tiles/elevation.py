@@ -19,6 +19,10 @@ from common.geometry import WEB_MERCATOR_SRID, WGS84_SRID, Bounds
 
 # Consecutive route points are close together, so a chunk of them spans a small window.
 SAMPLE_CHUNK_SIZE = 256
+# USGS's national raster has an undeclared second nodata value, -3.4e38. Cubic resampling spreads
+# it to neighboring pixels with either sign.
+MIN_ELEVATION_M = -500
+MAX_ELEVATION_M = 9000
 
 
 def sample_elevations(coordinates: NDArray[np.float64]) -> NDArray[np.float64]:
@@ -52,6 +56,7 @@ def interpolate_pixels(
         (max(int(columns.min()) - 1, 0), min(int(columns.max()) + 2, dataset.width)),
     )
     pixels = dataset.read(1, window=window, masked=True, out_dtype="float64").filled(np.nan)
+    mask_invalid_elevations(pixels)
     # A pixel's value lies at its center, half a pixel from its corner.
     positions = [rows - window.row_off - 0.5, columns - window.col_off - 0.5]
     return np.asarray(map_coordinates(pixels, positions, order=1, mode="nearest"))
@@ -84,4 +89,9 @@ def read_elevation_grid(
         ) as warped_dataset,
     ):
         grid: NDArray[np.float32] = warped_dataset.read(1)
+    mask_invalid_elevations(grid)
     return None if np.isnan(grid).all() else grid
+
+
+def mask_invalid_elevations(elevations_m: NDArray[np.floating]) -> None:
+    elevations_m[(elevations_m < MIN_ELEVATION_M) | (elevations_m > MAX_ELEVATION_M)] = np.nan

@@ -32,3 +32,10 @@ def one_tile_basemap(settings, tmp_path):
         writer.write_tile(zxy_to_tileid(4, 2, 6), gzip.compress(b"tile content"))
         header = {"tile_type": TileType.MVT, "tile_compression": Compression.GZIP}
         writer.finalize(header, {})
+
+
+@pytest.fixture
+def undeclared_nodata(settings, sloped_elevation):
+    """Fills the column at longitude -119.5505 with a nodata value that the raster omits."""
+    with rasterio.open(settings.ELEVATION_SOURCE, "r+") as dataset:
+        dataset.write(np.full((300, 1), -3.4e38), 1, window=((0, 300), (149, 150)))

@@ -10,7 +10,7 @@ from PIL import Image
 
 from places.tests.factories import TrailFactory
 from search.indexing import index_places
-from tiles.elevation import sample_elevations
+from tiles.elevation import read_elevation_grid, sample_elevations
 from tiles.grid import find_tile
 
 
@@ -31,6 +31,16 @@ def test_samples_elevation_bilinearly(sloped_elevation):
 
 def test_elevation_outside_source_is_nan(sloped_elevation):
     assert np.isnan(sample_elevations(np.array([[-100.0, 37.7]]))).all()
+
+
+def test_undeclared_nodata_is_an_unknown_elevation(undeclared_nodata):
+    assert np.isnan(sample_elevations(np.array([[-119.5505, 37.7]]))).all()
+
+
+def test_undeclared_nodata_does_not_reach_a_resampled_grid(undeclared_nodata):
+    grid = read_elevation_grid(find_tile(-119.55, 37.735, 12).get_bounds(), 256, 256)
+
+    assert np.nanmax(np.abs(grid)) < 2500
 
 
 def test_terrain_tile_decodes_to_source_elevation(client, sloped_elevation):
