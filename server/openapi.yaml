@@ -3499,6 +3499,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ParkAlert'
+        memberEnvelope:
+          allOf:
+          - $ref: '#/components/schemas/Geometry'
+          nullable: true
+          description: The box around the park's trails and campgrounds.
       required:
       - alerts
       - areaAcres

@@ -17,15 +17,9 @@ from hazards.models import FeedName, Hazard, RadarFrame
 from hazards.overlays import list_hazard_areas
 from hazards.reports import build_place_report
 from places.models import Place
+from places.views import get_place_or_404
 from tiles.grid import Tile
 from tiles.views import create_content_response
-
-
-def get_place(place_id: str) -> Place:
-    place = Place.objects.filter(id=place_id).first()
-    if place is None:
-        raise NotFound("We couldn’t find that place.")
-    return place
 
 
 class PlaceHazardsView(PublicAPIView):
@@ -35,7 +29,7 @@ class PlaceHazardsView(PublicAPIView):
     )
     def get(self, request: Request, place_id: str) -> Response:
         """Return the fires within 10 miles, weather alerts and park closures of a place."""
-        report = build_place_report(get_place(place_id))
+        report = build_place_report(get_place_or_404(Place.objects.all(), place_id))
         return Response(serializers.HazardReportSerializer(report).data)
 
 
@@ -46,7 +40,7 @@ class PlaceForecastView(PublicAPIView):
     )
     def get(self, request: Request, place_id: str) -> Response:
         """Return the forecast at a place's trailhead or entrance."""
-        point = get_place(place_id).point
+        point = get_place_or_404(Place.objects.all(), place_id).point
         forecast = get_forecast(point.x, point.y)
         body = {
             "sourceName": get_source_name(FeedName.WEATHER),

@@ -116,6 +116,12 @@ class ParkSerializer(serializers.Serializer[Park]):
     feeText = serializers.CharField(source="fee_text")
     hoursText = serializers.CharField(source="hours_text")
     alerts = ParkAlertSerializer(source="place.alerts", many=True)
+    memberEnvelope = GeometryField(
+        source="place.member_envelope",
+        allow_null=True,
+        required=False,
+        help_text="The box around the park's trails and campgrounds.",
+    )
 
 
 class LongTrailPointSerializer(serializers.Serializer[LongTrailPoint]):

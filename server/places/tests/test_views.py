@@ -1,4 +1,5 @@
 import pytest
+from shapely.geometry import shape
 
 from places.queries import get_detailed_places
 from places.serializers import PlaceSerializer
@@ -41,6 +42,16 @@ def test_park_includes_its_alerts(get_place):
     alert = ParkAlertFactory(park=ParkFactory().place)
 
     assert [row["title"] for row in get_place(alert.park_id)["park"]["alerts"]] == [alert.title]
+
+
+def test_park_includes_the_box_around_its_trails(get_place):
+    park = ParkFactory().place
+    for lon in (-120, -119):
+        TrailFactory(place__park=park, place__lon=lon, place__lat=37)
+
+    envelope = shape(get_place(park.id)["park"]["memberEnvelope"])
+
+    assert envelope.bounds == (-120, 37, -119, 37.01)
 
 
 def test_long_trail_lists_visible_waypoints_by_mile(get_place):
