@@ -8,7 +8,7 @@ import {
   type PressEvent,
   RasterSource,
 } from '@maplibre/maplibre-react-native';
-import { memo, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import {
   convertToPressedFeature,
@@ -36,6 +36,11 @@ export function NativeMapRenderer({
   const [initialTarget] = useState(cameraTarget);
   // Camera methods throw until the native view exists.
   const [isReady, setIsReady] = useState(false);
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+  const [loadedStyleJson, setLoadedStyleJson] = useState(styleJson);
+  // After a style change Android restores only the layers inside a source component, so an overlay
+  // without a source is unmounted until the new style has loaded.
+  const mountedOverlays = overlays.filter(({ source }) => source || loadedStyleJson === styleJson);
 
   useEffect(() => {
     if (isReady && cameraTarget !== initialTarget)
@@ -49,8 +54,13 @@ export function NativeMapRenderer({
   const handleTileFailure = useEffectEvent(() => onLoadError('tile'));
   useEffect(() => watchTileFailures(() => handleTileFailure()), []);
 
+  const handleStyleLoad = (): void => {
+    setIsReady(true);
+    setLoadedStyleJson(styleJson);
+  };
+
   const handlePress = async ({ lngLat, point: [x, y] }: PressEvent): Promise<void> => {
-    const layers = listPressableLayerIds(overlays);
+    const layers = listPressableLayerIds(mountedOverlays);
     // An empty `layers` option would query every layer of the style.
     const features =
       layers.length === 0
@@ -68,7 +78,7 @@ export function NativeMapRenderer({
   return (
     <MapLibreMap
       ref={mapRef}
-      mapStyle={mapStyle}
+      mapStyle={styleJson}
       // A SurfaceView ignores the rounded corners of the card that holds a static map.
       androidView={gestures === 'none' ? 'texture' : 'surface'}
       attribution={false}
@@ -83,11 +93,11 @@ export function NativeMapRenderer({
       onRegionDidChange={({ nativeEvent: { center, zoom, bearing, pitch, userInteraction } }) =>
         onCameraChange({ center, zoom, bearing, pitch }, userInteraction)
       }
-      onDidFinishLoadingStyle={() => setIsReady(true)}
+      onDidFinishLoadingStyle={handleStyleLoad}
       onDidFailLoadingMap={() => onLoadError('style')}
     >
       <Camera ref={cameraRef} initialViewState={initialTarget.camera} maxZoom={MAX_MAP_ZOOM} />
-      {overlays.map((overlay) => (
+      {mountedOverlays.map((overlay) => (
         <Overlay key={overlay.id} overlay={overlay} />
       ))}
     </MapLibreMap>
