@@ -10,6 +10,7 @@ export { installBundledMap } from './services/bundledMap.service';
 export { computeMetersPerPixel, unprojectPixel } from './services/camera.service';
 export {
   buildDotOverlay,
+  buildRingOverlay,
   buildRouteOverlay,
   createPointFeature,
 } from './services/overlays.service';

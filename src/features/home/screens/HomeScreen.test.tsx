@@ -83,6 +83,17 @@ it('keeps the topo map over a downloaded region while the provider fails', async
   expect(getMapProps().mapStyle.sources).toHaveProperty('contours');
 });
 
+it('draws the bundled overview on a limited connection with no downloads', async () => {
+  const services = createTestServices();
+  await updatePreferences(services, { isConnectionLimited: true });
+
+  await renderApp(services);
+
+  expect(getMapProps().mapStyle.sources.overview).toMatchObject({
+    data: expect.stringMatching(/^file:/),
+  });
+});
+
 it('carries the camera into the 3D view', async () => {
   await renderApp();
   fireEvent(screen.getByTestId('map'), 'cameraChange', camera, true);

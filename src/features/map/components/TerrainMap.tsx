@@ -4,7 +4,7 @@ import { type MapRendererProps, useServices } from '@/shared/services';
 
 import { readTerrainResource } from '../services/terrainResource.service';
 
-export const TERRAIN_START_TIMEOUT_MS = 20_000;
+const TERRAIN_START_TIMEOUT_MS = 20_000;
 
 /** The 3D renderer, which reports a failure if it errors or does not start in time. */
 export function TerrainMap({

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useColorScheme } from '@/shared/design';
 import { containsPosition } from '@/shared/geo/coordinates';
 import { expandBounds } from '@/shared/geo/measurement';
-import { useIsOnline } from '@/shared/network/connectionStore';
+import { useCanTransferLargeData } from '@/shared/network/connectionStore';
 import { usePreference } from '@/shared/preferences/preferencesStore';
 import { type MapCamera, useServices } from '@/shared/services';
 
@@ -37,7 +37,7 @@ export function useMapStyle(variant: 'topo' | 'terrain' | 'backup'): StyleSpecif
   const hasHillshade = usePreference('hasHillshade');
   const { downloadedBounds, bundledAssetUrl } = useStore(getMapHealthStore(services));
   // Every offline pack holds the server's copy of the bundled files.
-  const hasServerAssets = useIsOnline() || downloadedBounds.length > 0;
+  const hasServerAssets = useCanTransferLargeData() || downloadedBounds.length > 0;
   const assetUrl =
     variant === 'backup' || !hasServerAssets ? (bundledAssetUrl ?? undefined) : undefined;
 

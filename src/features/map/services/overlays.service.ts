@@ -61,6 +61,28 @@ export function buildRouteOverlay(lines: LonLat[][]): MapOverlay {
   };
 }
 
+/** A hollow marker, which cannot be mistaken for the dot of the user's position. */
+export function buildRingOverlay(id: string, position: LonLat): MapOverlay {
+  return {
+    id,
+    slot: 'markers',
+    source: { type: 'geojson', data: createPointFeature(position) },
+    layers: [
+      {
+        id,
+        type: 'circle',
+        source: id,
+        paint: {
+          'circle-radius': 5,
+          'circle-color': fixedColors.white,
+          'circle-stroke-color': colorsByScheme.light.secondary,
+          'circle-stroke-width': 4,
+        },
+      },
+    ],
+  };
+}
+
 /** A blue dot, with a halo as wide as `accuracyM` on the ground. */
 export function buildDotOverlay(id: string, position: LonLat, accuracyM = 0): MapOverlay {
   const color = colorsByScheme.light.secondary;

@@ -3,6 +3,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { getApiClient } from '@/shared/api';
 import type { Bounds } from '@/shared/geo/coordinates';
 import { listTileUrls } from '@/shared/geo/tiles';
+import { getPreferencesStore } from '@/shared/preferences/preferencesStore';
 import type { Services } from '@/shared/services';
 
 import { readBundledMapFile } from './bundledMap.service';
@@ -37,5 +38,8 @@ export async function readTerrainResource(services: Services, path: string): Pro
     'SELECT content FROM terrain_tiles WHERE path = ?',
     [path],
   );
-  return toBase64(tile ? new Uint8Array(tile.content ?? []) : await fetchTile(services, path));
+  if (tile) return toBase64(new Uint8Array(tile.content ?? []));
+  if (getPreferencesStore(services).getState().isConnectionLimited)
+    throw new Error(`${path} is not stored and isConnectionLimited is true`);
+  return toBase64(await fetchTile(services, path));
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { buildDotOverlay, buildRouteOverlay, createPointFeature } from '@/features/map';
+import { buildRingOverlay, buildRouteOverlay, createPointFeature } from '@/features/map';
 import type { Place } from '@/features/places';
 import { colorsByScheme, fixedColors } from '@/shared/design';
 import type { Bounds } from '@/shared/geo/coordinates';
@@ -67,7 +67,7 @@ export function usePlaceMap(
     [place],
   );
   const overlays = useMemo(
-    () => [placeOverlay, marker && buildDotOverlay('profile-marker', marker.position)],
+    () => [placeOverlay, marker && buildRingOverlay('profile-marker', marker.position)],
     [placeOverlay, marker],
   );
   return { bounds, overlays };

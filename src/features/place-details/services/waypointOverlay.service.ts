@@ -5,7 +5,7 @@ import type { MapOverlay } from '@/shared/services';
 import { WAYPOINT_DISPLAY } from '../placeDetails.config';
 import type { Waypoint } from '../types';
 
-/** A dot for each waypoint in the color of its category. */
+/** A ring in each waypoint's category color. A filled blue dot would read as the user's position. */
 export function buildWaypointOverlay(
   waypoints: Waypoint[],
   selectedId: string | undefined,
@@ -15,7 +15,7 @@ export function buildWaypointOverlay(
     createPointFeature([waypoint.lon, waypoint.lat], {
       waypointId: waypoint.id,
       color: colorsByScheme.light[WAYPOINT_DISPLAY[waypoint.category].tone],
-      radius: waypoint.id === selectedId ? 10 : 5,
+      radius: waypoint.id === selectedId ? 8 : 3.5,
     }),
   );
   return {
@@ -30,9 +30,9 @@ export function buildWaypointOverlay(
         source: id,
         paint: {
           'circle-radius': ['get', 'radius'],
-          'circle-color': ['get', 'color'],
-          'circle-stroke-color': fixedColors.white,
-          'circle-stroke-width': 2,
+          'circle-color': fixedColors.white,
+          'circle-stroke-color': ['get', 'color'],
+          'circle-stroke-width': 3,
         },
       },
     ],
