@@ -2,7 +2,6 @@ export { CompactPlaceCard } from './components/CompactPlaceCard';
 export { DifficultyMark } from './components/DifficultyMark';
 export { FACT_ROW_INSET, FactRow } from './components/FactRow';
 export { FilterBar } from './components/FilterBar';
-export { KeyFacts } from './components/KeyFacts';
 export { PlaceCard } from './components/PlaceCard';
 export { PlacePicture } from './components/PlacePicture';
 export { SourceCaption } from './components/SourceCaption';
@@ -10,15 +9,14 @@ export { usePlace } from './hooks/usePlace';
 export { usePlaceCount, usePlaceSearch } from './hooks/usePlaceSearch';
 export * from './places.config';
 export { countActiveFilters, toggleOption } from './services/filters.service';
-export { loadPlace, loadPlaceDocument } from './services/place.service';
-export { writePlaceDocuments } from './services/placeDocument.repository';
+export { getPlaceQueryKey, loadPlace, loadPlaceDocument } from './services/place.service';
+export { readPlaceDocument, writePlaceDocuments } from './services/placeDocument.repository';
 export { summarizePlace } from './services/placeSummary.service';
 export {
   findFactSource,
   formatArea,
   formatDistanceAway,
   formatKeyFacts,
-  formatSource,
 } from './services/placeText.service';
 export { usePlaceFilters } from './store/placeFiltersStore';
 export type * from './types';

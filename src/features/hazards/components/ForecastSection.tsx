@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { loadPlaceDocument } from '@/features/places';
+import { getPlaceQueryKey, loadPlaceDocument } from '@/features/places';
 import { Card, Icon, ListRow, Section, Skeleton, Text, TextLink } from '@/shared/components';
 import { createThemedStyles, radius, spacing } from '@/shared/design';
 import { formatDayAndTime, joinDetails } from '@/shared/format';
@@ -32,7 +32,7 @@ export function ForecastSection({ placeId, title }: { placeId: string; title: st
     isPending,
     refetch,
   } = useQuery({
-    queryKey: ['placeForecast', placeId],
+    queryKey: getPlaceQueryKey(placeId, 'forecast'),
     queryFn: () => loadPlaceDocument(services, placeId, 'forecast'),
   });
   const days = forecast ? groupForecastByDay(forecast, nowMs).slice(0, DAY_COUNT) : [];

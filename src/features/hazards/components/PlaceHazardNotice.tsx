@@ -78,6 +78,8 @@ function HazardLine({
         onPress={onPress}
       />
     );
+  const hasClosureFeed = report?.feeds.some(({ name }) => name === 'park_notices');
+  const caution = hasClosureFeed ? 'Conditions can change fast.' : 'Ask the agency about closures.';
   const oldestCheckMs = Math.min(
     ...(report?.feeds ?? []).map(({ checkedAt }) => Date.parse(checkedAt ?? '')),
   );
@@ -85,7 +87,7 @@ function HazardLine({
     <Notice
       icon="radar"
       title="No fires or weather alerts reported"
-      message={`Checked ${formatAge(oldestCheckMs, nowMs)}. Conditions can change fast.`}
+      message={`Checked ${formatAge(oldestCheckMs, nowMs)}. ${caution}`}
       onPress={onPress}
     />
   );

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { loadPlaceDocument } from '@/features/places';
+import { getPlaceQueryKey, loadPlaceDocument } from '@/features/places';
 import { useServices } from '@/shared/services';
 
 import { REFRESH_INTERVAL_MS } from '../hazards.config';
@@ -10,7 +10,7 @@ import type { HazardReport } from '../types';
 export function usePlaceHazards(placeId: string): UseQueryResult<HazardReport> {
   const services = useServices();
   return useQuery({
-    queryKey: ['placeHazards', placeId],
+    queryKey: getPlaceQueryKey(placeId, 'hazards'),
     queryFn: () => loadPlaceDocument(services, placeId, 'hazards'),
     refetchInterval: REFRESH_INTERVAL_MS,
   });

@@ -44,7 +44,7 @@ function CampsiteList({ place }: { place: Place }): ReactNode {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={
           <>
-            <AvailabilityStrip place={place} siteFilter={siteFilter} />{' '}
+            <AvailabilityStrip place={place} siteFilter={siteFilter} />
             <View style={styles.header}>
               <Text variant="bodyStrong" aria-live="polite">
                 {sites.length} of {formatCount(place.campground?.sites.length ?? 0, 'site')}

@@ -29,6 +29,18 @@ describe('campground', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://booking.example/7');
   });
 
+  it('lists every site without a string outside Text, which a phone cannot draw', async () => {
+    await renderPlace(buildCampgroundPlace({ sites: [buildCampsite()] }), '/sites');
+    await screen.findByText('1 of 1 site');
+
+    const viewsWithStrings = screen.root.findAll(
+      ({ type, children }) =>
+        String(type) === 'View' && children.some((child) => typeof child === 'string'),
+    );
+
+    expect(viewsWithStrings.length).toBe(0);
+  });
+
   it('shows a closure', async () => {
     await renderPlace(buildCampgroundPlace({ closureText: 'Closed for season' }));
 

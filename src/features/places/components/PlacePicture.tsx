@@ -59,7 +59,7 @@ function PictureLayers({
       <Image
         alt=""
         source={relief.source}
-        // Offline, a card shows the downloaded hero, whose subject is above its middle.
+        // A downloaded place's card shows its hero, whose subject is above its middle.
         contentPosition={layout === 'card' ? { top: '28%', left: '50%' } : 'center'}
         onError={relief.onError}
         transition={FADE_DURATION_MS}

@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useIsOnline } from '@/shared/network/connectionStore';
 import { useServices } from '@/shared/services';
 
 import { getPictureUrl, type PictureLayout } from '../services/place.service';
 import { readPlaceDocument } from '../services/placeDocument.repository';
 
-/** Returns the relief picture's URL, or its downloaded copy when offline or after a load error. */
+/** Returns the downloaded relief picture, which a dead signal cannot delay, or else its URL. */
 export function useReliefSource(
   placeId: string,
   layout: PictureLayout,
@@ -18,7 +17,6 @@ export function useReliefSource(
   const { data: storedPicture } = useQuery({
     queryKey: ['storedPicture', placeId, name],
     queryFn: () => readPlaceDocument(services.database, placeId, name),
-    enabled: !useIsOnline() || hasFailed,
     staleTime: 0,
   });
   return {

@@ -1,4 +1,6 @@
-import { getApiClient, loadWithLocalFallback } from '@/shared/api';
+import type { QueryKey } from '@tanstack/react-query';
+
+import { getApiClient, getQueryClient, loadWithLocalFallback } from '@/shared/api';
 import type { Services } from '@/shared/services';
 
 import type { Place } from '../types';
@@ -12,6 +14,7 @@ import {
 export type PictureLayout = 'card' | 'hero' | 'square';
 
 const DOCUMENT_SUBPATHS = { page: '', hazards: 'hazards/', forecast: 'forecast/' };
+const QUERY_KEY_PREFIXES = { page: 'place', hazards: 'placeHazards', forecast: 'placeForecast' };
 // On a full disk the document can still be shown; it is only not kept for offline use.
 const ignoreStorageError = (): void => undefined;
 
@@ -21,6 +24,13 @@ export function getPictureUrl(
   layout: PictureLayout,
 ): string {
   return `${serverUrl}/map/pictures/${placeId}/${layout}.webp`;
+}
+
+export function getPlaceQueryKey(
+  placeId: string | undefined,
+  name: keyof typeof QUERY_KEY_PREFIXES,
+): QueryKey {
+  return [QUERY_KEY_PREFIXES[name], placeId];
 }
 
 /** Loads a document of a place from the server and stores it, or falls back to the stored copy. */
@@ -35,6 +45,8 @@ export function loadPlaceDocument<Name extends keyof typeof DOCUMENT_SUBPATHS>(
       `/places/${encodeURIComponent(placeId)}/${DOCUMENT_SUBPATHS[name]}`,
     );
     await writePlaceDocuments(database, placeId, { [name]: data }).catch(ignoreStorageError);
+    // A slow response arrives after the screen has been given the stored copy.
+    getQueryClient(services).setQueryData(getPlaceQueryKey(placeId, name), data);
     return data;
   };
   markPlaceViewed(database, placeId).catch(ignoreStorageError);

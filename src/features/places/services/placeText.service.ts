@@ -49,12 +49,11 @@ export function findFactSource(
 
 /** "National Park Service · Checked Sep 17" */
 export function formatSource({ sourceName, checkedAt }: FactSource): string {
-  return joinDetails(
-    sourceName,
-    checkedAt ? `Checked ${formatRecentDay(checkedAt)}` : 'Not checked yet',
-  );
+  return joinDetails(sourceName, checkedAt && `Checked ${formatRecentDay(checkedAt)}`);
 }
 
-export function isSourceStale({ checkedAt }: FactSource, nowMs: number): boolean {
-  return checkedAt !== null && nowMs - Date.parse(checkedAt) > MAX_FRESH_AGE_MS;
+/** Returns the caution for a fact that nobody has checked, or not in 30 days. */
+export function formatSourceWarning({ checkedAt }: FactSource, nowMs: number): string | null {
+  if (checkedAt === null) return 'Not verified';
+  return nowMs - Date.parse(checkedAt) > MAX_FRESH_AGE_MS ? 'May be out of date' : null;
 }

@@ -20,7 +20,7 @@ export function TimelineNote({ place }: { place: Place }): ReactNode {
 export function NoWaypoints(): ReactNode {
   return (
     <Text color="textSecondary" style={styles.message}>
-      Tarnway’s sources list none on this trail. Check a current guidebook.
+      Tarnway’s sources list none here. Check a current guidebook.
     </Text>
   );
 }

@@ -42,7 +42,7 @@ export function PlaceHeader({ place, isSolid }: PlaceHeaderProps): ReactNode {
       style={[
         styles.header,
         { paddingTop: useSafeAreaInsets().top + spacing.sm },
-        isSolid && [shadows.card, { backgroundColor: colors.surface }],
+        isSolid && [shadows.card, { backgroundColor: colors.surface, pointerEvents: 'auto' }],
       ]}
     >
       {isFocused && !isSolid && <StatusBar style="light" />}

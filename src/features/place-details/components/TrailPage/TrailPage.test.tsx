@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { Linking } from 'react-native';
 
-import type { Place } from '@/features/places';
+import { type Place, writePlaceDocuments } from '@/features/places';
 import { updatePreferences } from '@/shared/preferences/preferencesStore';
 import type { MapOverlay } from '@/shared/services';
 import { createTestServices } from '@test/createTestServices';
@@ -33,6 +34,24 @@ it.each([
   await screen.findByText('Before you go');
 
   expect(screen.queryAllByText('May be out of date')).toHaveLength(expectedCount);
+});
+
+it('labels a fact without a date as not verified', async () => {
+  await renderTrail({ sources: [buildFactSource({ field: 'permitText', checkedAt: null })] });
+
+  expect(await screen.findByText('Not verified')).toBeOnTheScreen();
+});
+
+it('links a dog rule to its source', async () => {
+  const sourceUrl = 'https://agency.example/pets';
+  await renderTrail({
+    sources: [buildFactSource({ field: 'dogsAllowed', sourceUrl })],
+    trail: buildTrail({ dogsAllowed: false }),
+  });
+
+  fireEvent.press(await screen.findByRole('link', { name: 'See source' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(sourceUrl);
 });
 
 it('shows an unknown dog rule as not listed', async () => {
@@ -94,4 +113,32 @@ it('retries after a 5xx and a timeout', async () => {
   await renderTrail({}, services);
 
   expect(await screen.findByRole('heading', { name: 'Granite Ridge' })).toBeOnTheScreen();
+});
+
+it('shows the downloaded picture without waiting for the network', async () => {
+  const services = createTestServices();
+  await writePlaceDocuments(services.database, 'granite-ridge', { heroPicture: 'AAAA' });
+
+  await renderTrail({}, services);
+
+  await waitFor(() =>
+    expect(
+      screen.UNSAFE_queryAllByProps({ source: 'data:image/webp;base64,AAAA' }),
+    ).not.toHaveLength(0),
+  );
+});
+
+it('refers to the agency where no feed covers closures', async () => {
+  const services = createTestServices();
+  const feed = {
+    name: 'wildfire',
+    sourceName: 'NIFC',
+    checkedAt: new Date().toISOString(),
+    currentUntil: addDays(new Date(), 1).toISOString(),
+  };
+  services.api.onGet(`${PLACE_URL}hazards/`).reply(200, { findings: [], feeds: [feed] });
+
+  await renderTrail({}, services);
+
+  expect(await screen.findByText(/Ask the agency about closures/)).toBeOnTheScreen();
 });

@@ -18,6 +18,7 @@ function describeBoolean(
 export function TrailRules({ place, trail }: { place: Place; trail: Trail }): ReactNode {
   const permitUrl = trail.permitUrl || place.agencyUrl;
   const conditionsSource = findFactSource(place, 'conditionsText');
+  const dogSource = findFactSource(place, 'dogsAllowed');
   return (
     <Section
       title="Before you go"
@@ -62,7 +63,12 @@ export function TrailRules({ place, trail }: { place: Place; trail: Trail }): Re
           icon="dog-side"
           title="Dogs"
           value={describeBoolean(trail.dogsAllowed, 'Dogs allowed', 'No dogs')}
-          source={findFactSource(place, 'dogsAllowed')}
+          source={dogSource}
+          accessory={
+            trail.dogsAllowed !== null &&
+            dogSource &&
+            dogSource.sourceUrl !== '' && <TextLink label="See source" url={dogSource.sourceUrl} />
+          }
         />
         <FactRow
           icon="wheelchair-accessibility"
