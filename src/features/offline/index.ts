@@ -1,6 +1,7 @@
+export { DownloadBadge } from './components/DownloadBadge';
 export { TripDownloadButton } from './components/TripDownloadButton';
 export { TripReadyNotice } from './components/TripReadyNotice';
-export { useIsPlaceDownloaded, useOfflineSummary } from './hooks/useRegions';
+export { useOfflineSummary } from './hooks/useRegions';
 export { AddRegionScreen } from './screens/AddRegionScreen';
 export { OfflineScreen } from './screens/OfflineScreen';
 export { RegionScreen } from './screens/RegionScreen';

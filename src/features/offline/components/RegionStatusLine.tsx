@@ -6,6 +6,7 @@ import { type ColorName, spacing } from '@/shared/design';
 import { formatByteSize, formatRecentDay, joinDetails } from '@/shared/format';
 
 import { useRegionProgress } from '../hooks/useRegions';
+import { isRegionUsable } from '../services/downloadRules.service';
 import type { OfflineRegion, RegionStatus } from '../types';
 
 const STATUS_DISPLAY: Record<
@@ -62,6 +63,11 @@ export function RegionStatusLine({ region }: { region: OfflineRegion }): ReactNo
             {Math.floor(fraction * 100)}%
           </Text>
         </View>
+      )}
+      {region.status !== 'ready' && isRegionUsable(region) && (
+        <Text variant="detail" color="primary">
+          Your earlier download still works offline
+        </Text>
       )}
     </View>
   );

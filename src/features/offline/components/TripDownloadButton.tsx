@@ -6,6 +6,7 @@ import { Button, type ButtonProps, type IconName } from '@/shared/components';
 
 import { useRegionProgress } from '../hooks/useRegions';
 import { type TripSection, useTrip } from '../hooks/useTrip';
+import { isRegionUsable } from '../services/downloadRules.service';
 import type { RegionStatus } from '../types';
 import { RegionSheet } from './RegionSheet';
 import { TripDownloadSheet } from './TripDownloadSheet';
@@ -37,7 +38,8 @@ export function TripDownloadButton({
   const { region } = trip;
   const { fraction } = useRegionProgress(region);
   const [openSheet, setOpenSheet] = useState<'offer' | 'status' | null>(null);
-  const { label, icon } = STATUS_DISPLAY[region?.status ?? 'absent'];
+  const status = region && isRegionUsable(region) ? 'ready' : (region?.status ?? 'absent');
+  const { label, icon } = STATUS_DISPLAY[status];
   const handleClose = (): void => setOpenSheet(null);
   return (
     <>
@@ -45,7 +47,7 @@ export function TripDownloadButton({
         {...buttonProps}
         emphasis={emphasis}
         icon={icon}
-        label={region?.status === 'downloading' ? `${label} ${Math.floor(fraction * 100)}%` : label}
+        label={status === 'downloading' ? `${label} ${Math.floor(fraction * 100)}%` : label}
         onPress={() => setOpenSheet(region ? 'status' : 'offer')}
       />
       {openSheet === 'offer' && <TripDownloadSheet trip={trip} onClose={handleClose} />}

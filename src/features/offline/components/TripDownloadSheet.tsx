@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, Sheet, Skeleton, SwitchRow, Text } from '@/shared/components';
+import { ListRow, Sheet, Skeleton, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatByteSize, formatCount } from '@/shared/format';
 
 import { DETAIL_DESCRIPTIONS, DetailControl } from './DetailControl';
 import { SizeNotice } from './SizeNotice';
 import { StartDownloadButton } from './StartDownloadButton';
+import { TerrainSwitch } from './TerrainSwitch';
 import { useDownloadPlan } from '../hooks/useDownloadPlan';
 import type { Trip } from '../hooks/useTrip';
 
@@ -54,14 +55,7 @@ export function TripDownloadSheet({
           }
           trailing={renderSize(sizes?.placeBytes)}
         />
-        <SwitchRow
-          icon="terrain"
-          tone="park"
-          title="3D terrain"
-          subtitle={sizes && `Adds ${formatByteSize(sizes.terrainBytes)}`}
-          isOn={plan.includesTerrain}
-          onChange={plan.setIncludesTerrain}
-        />
+        <TerrainSwitch plan={plan} />
       </View>
       <SizeNotice plan={plan} />
     </Sheet>

@@ -6,6 +6,7 @@ import { formatRecentDay } from '@/shared/format';
 
 import { useRegionContents } from '../hooks/useRegionContents';
 import { type TripSection, useTrip } from '../hooks/useTrip';
+import { isRegionUsable } from '../services/downloadRules.service';
 import type { OfflineRegion } from '../types';
 
 /** Says what is on the phone, once a download covers the place. */
@@ -17,7 +18,7 @@ export function TripReadyNotice({
   section?: TripSection;
 }): ReactNode {
   const { region } = useTrip(place, section);
-  return region?.status === 'ready' && <ReadyNotice region={region} />;
+  return region && isRegionUsable(region) && <ReadyNotice region={region} />;
 }
 
 export function ReadyNotice({ region }: { region: OfflineRegion }): ReactNode {

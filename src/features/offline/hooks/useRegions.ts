@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { formatByteSize, formatCount, joinDetails } from '@/shared/format';
 import { useServices } from '@/shared/services';
 
 import { getDownloadQueue } from '../services/DownloadQueue';
-import { listRegionIdsOfPlace } from '../services/region.repository';
+import { isRegionUsable } from '../services/downloadRules.service';
 import type { OfflineRegion, StepProgress } from '../types';
 
 export function useRegions(): OfflineRegion[] {
@@ -36,7 +35,7 @@ export function useOfflineSummary(): { description: string; progressPercent: num
   const regions = useRegions();
   const activeRegion = regions.find(({ status }) => status === 'downloading');
   const { fraction } = useRegionProgress(activeRegion);
-  const readyRegions = regions.filter(({ status }) => status === 'ready');
+  const readyRegions = regions.filter(isRegionUsable);
   const unfinishedCount = regions.length - readyRegions.length;
   const description = joinDetails(
     readyRegions.length > 0 &&
@@ -47,18 +46,4 @@ export function useOfflineSummary(): { description: string; progressPercent: num
     description: description || 'Maps that work with no signal',
     progressPercent: activeRegion ? Math.floor(fraction * 100) : null,
   };
-}
-
-export function useIsPlaceDownloaded(placeId: string): boolean {
-  const { database } = useServices();
-  const completedIds = useRegions()
-    .filter(({ completedAtMs }) => completedAtMs !== null)
-    .map(({ id }) => id);
-  const { data } = useQuery({
-    queryKey: ['isPlaceDownloaded', placeId, completedIds],
-    queryFn: async () =>
-      (await listRegionIdsOfPlace(database, placeId)).some((id) => completedIds.includes(id)),
-    enabled: completedIds.length > 0,
-  });
-  return data === true;
 }

@@ -3,9 +3,9 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { MapCanvas, unprojectPixel, useHomeCamera } from '@/features/map';
-import { Screen, SwitchRow, TextField } from '@/shared/components';
+import { Screen, TextField } from '@/shared/components';
 import { createThemedStyles, spacing } from '@/shared/design';
-import { formatByteSize, formatCount, joinDetails } from '@/shared/format';
+import { formatCount, joinDetails } from '@/shared/format';
 import { CONTIGUOUS_US_BOUNDS, snapBounds } from '@/shared/geo/coordinates';
 import { type Size, useDebouncedValue, useLayoutSize } from '@/shared/hooks';
 import type { MapCamera } from '@/shared/services';
@@ -15,6 +15,7 @@ import { DetailControl } from '../components/DetailControl';
 import { type BoxInsets, SelectionBox } from '../components/SelectionBox';
 import { SizeNotice } from '../components/SizeNotice';
 import { StartDownloadButton } from '../components/StartDownloadButton';
+import { TerrainSwitch } from '../components/TerrainSwitch';
 import { useDownloadPlan } from '../hooks/useDownloadPlan';
 import { formatExtent } from '../hooks/useTrip';
 import { BOUNDS_STEP_DEG } from '../services/downloadRules.service';
@@ -81,14 +82,7 @@ export function AddRegionScreen(): ReactNode {
                 <SizeNotice plan={plan} />
                 <DetailControl plan={plan} />
                 <View style={styles.switchRow}>
-                  <SwitchRow
-                    icon="terrain"
-                    tone="park"
-                    title="3D terrain"
-                    subtitle={plan.sizes && `Adds ${formatByteSize(plan.sizes.terrainBytes)}`}
-                    isOn={plan.includesTerrain}
-                    onChange={plan.setIncludesTerrain}
-                  />
+                  <TerrainSwitch plan={plan} />
                 </View>
                 <TextField
                   label="Name"

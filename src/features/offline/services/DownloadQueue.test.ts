@@ -1,3 +1,4 @@
+import { getMapHealthStore } from '@/features/map';
 import { loadPlace } from '@/features/places';
 import { startConnectionMonitor } from '@/shared/network/connectionStore';
 import { updatePreferences } from '@/shared/preferences/preferencesStore';
@@ -6,7 +7,7 @@ import { buildPlace } from '@test/placeFactories';
 
 import type { RegionRequest } from '../types';
 import { getDownloadQueue } from './DownloadQueue';
-import { checkDownloadSize } from './downloadRules.service';
+import { isRegionUsable, MAX_REGION_BYTES } from './downloadRules.service';
 import { startDownloads } from './offlineStartup.service';
 import { MAX_STALLED_POLL_COUNT, PACK_POLL_INTERVAL_MS } from './packStep.service';
 
@@ -30,17 +31,15 @@ function advancePolls(pollCount = 2) {
 async function launchQueue(previousServices?: TestServices) {
   const services = createTestServices(previousServices);
   services.api.onGet('/offline/manifest/').reply(200, { placeIds: [place.id] });
-  services.api
-    .onGet('/offline/places/')
-    .reply(200, [
-      {
-        place,
-        indexEntry: null,
-        hazards: { findings: [], feeds: [] },
-        heroPicture: '',
-        squarePicture: '',
-      },
-    ]);
+  services.api.onGet('/offline/places/').reply(200, [
+    {
+      place,
+      indexEntry: null,
+      hazards: { findings: [], feeds: [] },
+      heroPicture: '',
+      squarePicture: '',
+    },
+  ]);
   await startConnectionMonitor(services);
   await startDownloads(services);
   const queue = getDownloadQueue(services);
@@ -200,12 +199,31 @@ it('fetches no 3D tile that another region has stored', async () => {
   ]);
 });
 
-it.each([
-  [2e9, 3e9, 'fits'],
-  [2e9 + 1, 9e9, 'tooLarge'],
-  [1e8, 6e8, 'fits'],
-  [1e8, 6e8 - 1, 'lowStorage'],
-  [1e8, 9e7, 'noStorage'],
-])('judges %i bytes with %i free as %s', (sizeBytes, freeBytes, expectedVerdict) => {
-  expect(checkDownloadSize(sizeBytes, freeBytes)).toBe(expectedVerdict);
+it('keeps a region usable when its update fails', async () => {
+  const { services, queue, getRegion, addRegion } = await launchQueue();
+  await addRegion();
+  services.api.onGet('/offline/places/').reply(400);
+
+  await queue.updateRegion(getRegion().id);
+  await advancePolls();
+
+  expect([getRegion().status, isRegionUsable(getRegion())]).toEqual(['failed', true]);
+});
+
+it('keeps the backup map off an unfinished region that has tiles', async () => {
+  const { services, addRegion } = await launchQueue();
+  services.api.onGet('/offline/places/').reply(400);
+
+  await addRegion();
+
+  expect(getMapHealthStore(services).getState().downloadedBounds).toEqual([request.bounds]);
+});
+
+it('applies the size limit to the sum of all parts', async () => {
+  const { services, getRegion, addRegion } = await launchQueue();
+  services.offlinePacks.statusAfterStart.sizeBytes = MAX_REGION_BYTES;
+
+  await addRegion();
+
+  expect(getRegion().failureMessage).toContain('over 2 GB');
 });

@@ -52,7 +52,12 @@ class DownloadQueue {
         this.services,
         new DownloadError('incomplete'),
       );
-      await this.changeRegion(id, { status: 'failed', failureMessage, completedAtMs: null });
+      await this.changeRegion(id, {
+        status: 'failed',
+        failureMessage,
+        sizeBytes: 0,
+        completedAtMs: null,
+      });
     }
   }
 

@@ -1,8 +1,12 @@
+import type { Geometry } from 'geojson';
+
 import { MAX_TERRAIN_SOURCE_ZOOM } from '@/features/map';
 import type { Place } from '@/features/places';
 import type { Schemas } from '@/shared/api';
-import { type Bounds, type LonLat, snapBounds } from '@/shared/geo/coordinates';
+import { type Bounds, containsBounds, type LonLat, snapBounds } from '@/shared/geo/coordinates';
 import { computeBounds, expandBounds } from '@/shared/geo/measurement';
+
+import type { OfflineRegion } from '../types';
 
 // Android reports pack bytes as int32, so MAX_REGION_BYTES stays below 2^31.
 export const MAX_REGION_BYTES = 2_000_000_000;
@@ -14,6 +18,8 @@ export type DetailLevel = keyof typeof MAX_ZOOM_BY_DETAIL;
 const TRIP_MARGIN_M = { trail: 3000, longtrail: 3000, campground: 6000, park: 2000 };
 // A park known only by a point has no boundary to add a margin to.
 const PARK_POINT_MARGIN_M = 25_000;
+// Above every TRIP_MARGIN_M, so that a park's download covers the trip of each place in it.
+const PARK_MEMBER_MARGIN_M = 6500;
 
 export interface SizeBreakdown {
   mapBytes: number;
@@ -51,12 +57,45 @@ export function checkDownloadSize(sizeBytes: number, freeBytes: number): SizeVer
 
 /** Returns the area to download for `place`, or for the `sectionLines` of a long trail. */
 export function computeTripBounds(place: Place, sectionLines?: LonLat[][]): Bounds {
-  const bounds = computeBounds(
-    sectionLines ? { type: 'MultiLineString', coordinates: sectionLines } : place.geometry,
-  );
+  const geometry: Geometry = sectionLines
+    ? { type: 'MultiLineString', coordinates: sectionLines }
+    : place.geometry;
   const isParkPoint = place.kind === 'park' && place.geometry.type === 'Point';
-  return snapBounds(
-    expandBounds(bounds, isParkPoint ? PARK_POINT_MARGIN_M : TRIP_MARGIN_M[place.kind]),
-    BOUNDS_STEP_DEG,
+  const bounds = expandBounds(
+    computeBounds(geometry),
+    isParkPoint ? PARK_POINT_MARGIN_M : TRIP_MARGIN_M[place.kind],
   );
+  const memberEnvelope = place.park?.memberEnvelope;
+  const memberBounds =
+    memberEnvelope && expandBounds(computeBounds(memberEnvelope), PARK_MEMBER_MARGIN_M);
+  return snapBounds(memberBounds ? mergeBounds(bounds, memberBounds) : bounds, BOUNDS_STEP_DEG);
+}
+
+function mergeBounds(first: Bounds, second: Bounds): Bounds {
+  return [
+    Math.min(first[0], second[0]),
+    Math.min(first[1], second[1]),
+    Math.max(first[2], second[2]),
+    Math.max(first[3], second[3]),
+  ];
+}
+
+/** A region stays usable while its update waits, runs or fails. */
+export function isRegionUsable({ completedAtMs }: OfflineRegion): boolean {
+  return completedAtMs !== null;
+}
+
+/** Returns the download that covers all of `tripBounds`, preferring a usable one. */
+export function findTripRegion(
+  regions: OfflineRegion[],
+  placeId: string,
+  tripBounds: Bounds,
+): OfflineRegion | undefined {
+  // An overview of a whole state does not make a trip ready, unless it was chosen for this place.
+  const coveringRegions = regions.filter(
+    (region) =>
+      containsBounds(region.bounds, tripBounds) &&
+      (region.maxZoom === MAX_ZOOM_BY_DETAIL.standard || region.placeId === placeId),
+  );
+  return coveringRegions.find(isRegionUsable) ?? coveringRegions[0];
 }

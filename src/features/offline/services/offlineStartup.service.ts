@@ -16,8 +16,9 @@ export async function startDownloads(services: Services): Promise<Unsubscribe> {
   const queue = getDownloadQueue(services);
   const stopSharingBounds = queue.store.subscribe(({ regions }, previous) => {
     if (regions === previous.regions) return;
+    // An unfinished region counts, because the backup map would hide the tiles that it has.
     const downloadedBounds = regions
-      .filter(({ completedAtMs }) => completedAtMs !== null)
+      .filter(({ sizeBytes }) => sizeBytes > 0)
       .map(({ bounds }) => bounds);
     getMapHealthStore(services).setState({ downloadedBounds });
   });

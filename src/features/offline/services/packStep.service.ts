@@ -2,7 +2,6 @@ import type { Services } from '@/shared/services';
 
 import type { OfflineRegion, StepOptions } from '../types';
 import { DownloadError } from './DownloadError';
-import { MAX_REGION_BYTES } from './downloadRules.service';
 
 export const PACK_POLL_INTERVAL_MS = 500;
 // Polls are counted instead of time, which also passes while the app is suspended.
@@ -29,7 +28,6 @@ export async function downloadPack(
       if (!status) throw new DownloadError('incomplete');
       onProgress(status);
       if (status.isComplete) return;
-      if (status.sizeBytes > MAX_REGION_BYTES) throw new DownloadError('tooLarge');
       stalledPollCount = status.fraction === previousFraction ? stalledPollCount + 1 : 0;
       previousFraction = status.fraction;
       if (stalledPollCount > MAX_STALLED_POLL_COUNT) throw new DownloadError('stalled');

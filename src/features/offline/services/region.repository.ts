@@ -67,15 +67,9 @@ export async function expireRegionPlaces(executor: SqlExecutor, regionId: string
   ]);
 }
 
-export async function listRegionIdsOfPlace(
-  executor: SqlExecutor,
-  placeId: string,
-): Promise<string[]> {
-  const rows = await executor.execute<{ regionId: string }>(
-    'SELECT region_id AS regionId FROM region_places WHERE place_id = ?',
-    [placeId],
-  );
-  return rows.map(({ regionId }) => regionId);
+export async function isPlaceInRegion(executor: SqlExecutor, placeId: string): Promise<boolean> {
+  const rows = await executor.execute('SELECT 1 FROM region_places WHERE place_id = ?', [placeId]);
+  return rows.length > 0;
 }
 
 export interface RegionPlace {

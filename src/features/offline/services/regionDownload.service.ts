@@ -3,6 +3,7 @@ import type { Services } from '@/shared/services';
 
 import type { OfflineRegion, StepOptions, StepProgress } from '../types';
 import { DownloadError } from './DownloadError';
+import { MAX_REGION_BYTES } from './downloadRules.service';
 import { downloadPack } from './packStep.service';
 import { downloadPlaces } from './placeStep.service';
 import { downloadTerrain } from './terrainStep.service';
@@ -29,10 +30,9 @@ export async function downloadRegion(
   for (const [stepIndex, runStep] of steps.entries()) {
     const handleStepProgress = (progress: StepProgress): void => {
       progressByStep[stepIndex] = progress;
-      onProgress({
-        fraction: (stepIndex + progress.fraction) / steps.length,
-        sizeBytes: progressByStep.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
-      });
+      const sizeBytes = progressByStep.reduce((sum, step) => sum + step.sizeBytes, 0);
+      onProgress({ fraction: (stepIndex + progress.fraction) / steps.length, sizeBytes });
+      if (sizeBytes > MAX_REGION_BYTES) throw new DownloadError('tooLarge');
     };
     await runStep(services, region, { signal, onProgress: handleStepProgress });
   }

@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text, Touchable } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { joinDetails } from '@/shared/format';
-import { useUnits } from '@/shared/units';
 
-import { formatArea, formatDistanceAway } from '../services/placeText.service';
+import { formatArea } from '../services/placeText.service';
 import type { PlaceSummary } from '../types';
 import { KeyFacts } from './KeyFacts';
 import { PlacePicture } from './PlacePicture';
 
 interface PlaceCardProps {
   place: PlaceSummary;
-  distanceM?: number;
+  distanceText?: string;
   /** Over the picture's upper left. */
   badges?: ReactNode;
   /** A round button over the picture's upper right. */
@@ -24,12 +23,11 @@ interface PlaceCardProps {
 /** A full-width card with a large picture. */
 export function PlaceCard({
   place,
-  distanceM,
+  distanceText,
   badges,
   action,
   onPress,
 }: PlaceCardProps): ReactNode {
-  const units = useUnits();
   const trailheadName = place.trailheadName?.replace(/ Trailhead$/, '');
   const area = joinDetails(
     formatArea(place),
@@ -44,9 +42,9 @@ export function PlaceCard({
             <Text variant="heading" style={styles.name}>
               {place.name}
             </Text>
-            {distanceM !== undefined && (
+            {distanceText !== undefined && (
               <Text variant="detail" color="textSecondary">
-                {formatDistanceAway(distanceM, units)}
+                {distanceText}
               </Text>
             )}
           </View>

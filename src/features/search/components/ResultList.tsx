@@ -101,11 +101,7 @@ export function ResultList({ kind, queryText, origin, onKindChange }: ResultList
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ResultCard
-              place={item}
-              origin={origin.position}
-              hazardKind={hazardKinds.get(item.id)}
-            />
+            <ResultCard place={item} origin={origin} hazardKind={hazardKinds.get(item.id)} />
           </View>
         )}
         ListHeaderComponent={

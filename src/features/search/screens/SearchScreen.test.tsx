@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { saveHomeCamera } from '@/features/map';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { buildLocationFix, buildPlace, buildSearchPage } from '@test/placeFactories';
 import { renderApp } from '@test/renderApp';
@@ -39,6 +40,14 @@ it('sorts from the user once there is a fix', async () => {
   await waitFor(() =>
     expect(getLastSearchParameters(services)).toMatchObject({ lon: -105.5, lat: 40.25 }),
   );
+});
+
+it("does not word a distance from the map center as the user's", async () => {
+  const services = await renderSearch();
+
+  act(() => saveHomeCamera(services, { center: [-110, 43.1], zoom: 12, bearing: 0, pitch: 0 }));
+
+  expect(await screen.findByText('6.9 mi from center')).toBeOnTheScreen();
 });
 
 it('applies the draft filters from the sheet', async () => {
