@@ -28,7 +28,12 @@ export function ActivityStats({ stats }: { stats: TrackStats }): ReactNode {
       {durationS !== null && movingTimeS !== null && (
         <>
           <Divider />
-          <Text variant="detail" color="textSecondary" style={[styles.section, styles.details]}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.35}
+            style={[styles.section, styles.details]}
+          >
             {joinDetails(
               `Moving ${formatTimer(movingTimeS)}`,
               `Pace ${formatPace(durationS, distanceM, unitSystem)}`,

@@ -28,7 +28,7 @@ export function ActivityTextFields({ text, onChange }: ActivityTextFieldsProps):
       />
       <TextField
         label="Notes"
-        placeholder="Trail conditions, wildlife, who came along"
+        placeholder="How was the trail?"
         value={text.notes}
         maxLength={MAX_NOTES_LENGTH}
         multiline

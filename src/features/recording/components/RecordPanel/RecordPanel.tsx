@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   sunset: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  mainButton: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainButton: { flexGrow: 1 },
 });
