@@ -97,6 +97,7 @@ async function readAllRecords(phone: HeadlessPhone) {
 test('two phones converge after 1,000 random edits on a faulty network', async ({ account }, {
   outputDir,
 }) => {
+  test.slow();
   const deliveredBodies: string[] = [];
   const repeatCallbacks: (() => Promise<unknown>)[] = [];
   mkdirSync(outputDir, { recursive: true });

@@ -14,7 +14,8 @@ import { renderApp } from '@test/renderApp';
 
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it may be waiting for a confirmation.
+  await act(async () => void fireEvent.press(button));
 }
 
 function renderPlace(services: TestServices) {

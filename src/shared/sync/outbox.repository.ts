@@ -156,11 +156,15 @@ async function listSubtreeKeys(
   accountId: string,
   recordKey: string,
 ): Promise<string[]> {
+  // Without the join order and indexes, SQLite scans the account's rows once per descendant.
   const rows = await executor.execute<{ key: string }>(
     `WITH RECURSIVE subtree (key) AS (
        SELECT ?
-       UNION SELECT record_key FROM subtree JOIN synced_records ON account_id = ? AND parent_key = key
-       UNION SELECT record_key FROM subtree JOIN outbox ON account_id = ? AND parent_key = key
+       UNION SELECT record_key FROM subtree
+         CROSS JOIN synced_records INDEXED BY synced_records_by_parent
+         ON account_id = ? AND parent_key = key
+       UNION SELECT record_key FROM subtree
+         CROSS JOIN outbox INDEXED BY outbox_by_parent ON account_id = ? AND parent_key = key
      )
      SELECT key FROM subtree`,
     [recordKey, accountId, accountId],
