@@ -1,7 +1,7 @@
 from django.contrib.gis.db import models
 from django.contrib.postgres.indexes import GinIndex, GistIndex
 from django.contrib.postgres.search import SearchVector, SearchVectorField
-from django.db.models import Q
+from django.db.models import F, Q
 from django.db.models.functions import Now
 
 from common.geometry import WEB_MERCATOR_SRID
@@ -61,18 +61,23 @@ class PlaceSummary(models.Model):
     class Meta:
         indexes = [
             GinIndex(fields=["search_vector"], name="summary_text", fastupdate=False),
-            models.Index(fields=["kind"], name="summary_kind"),
+            # Most places are trails, so an index on that kind costs more to read than it saves.
+            models.Index(
+                fields=["kind"], condition=~Q(kind=PlaceKind.TRAIL), name="summary_rare_kind"
+            ),
+            models.Index(fields=["difficulty", "dogs_allowed"], name="summary_difficulty"),
             models.Index(fields=["length_m"], name="summary_length"),
             models.Index(fields=["gain_m"], name="summary_gain"),
             models.Index(fields=["indexed_at", "place"], name="summary_indexed_at"),
             models.Index(fields=["kind"], condition=Q(accessible=True), name="summary_accessible"),
+            # GeoDjango ignores `condition` if a geometry column is given in `fields`.
             *(
-                GistIndex(fields=["point"], condition=Q(kind=kind), name=f"summary_point_{kind}")
+                GistIndex(F("point"), condition=Q(kind=kind), name=f"summary_point_{kind}")
                 for kind in PlaceKind.values
             ),
             *(
                 GistIndex(
-                    fields=["pin"], condition=Q(pin_min_zoom__lte=zoom), name=f"summary_pin_z{zoom}"
+                    F("pin"), condition=Q(pin_min_zoom__lte=zoom), name=f"summary_pin_z{zoom}"
                 )
                 for zoom in (5, 8)
             ),

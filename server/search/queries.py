@@ -15,9 +15,10 @@ from search.spelling import correct_token
 from search.sphere import compute_unit_vector, convert_to_squared_chord
 
 PAGE_SIZE = 30
-NEAREST_WINDOW_SIZE = 400
+FIRST_WINDOW_SIZE = 400
+MAX_WINDOW_SIZE = 1600
 # Rows read past the page, to see whether a tie in distance ends inside the window.
-LOOKAHEAD_ROW_COUNT = 10
+LOOKAHEAD_ROW_COUNT = 25
 
 SUMMARY_COLUMNS = (
     "place_id",
@@ -101,7 +102,7 @@ def find_nearest_rows(criteria: SearchCriteria) -> list[dict[str, Any]]:
     """Look among the nearest places first, then in the whole table.
 
     A filtered nearest-neighbor index scan would walk the whole index when the matches are rare
-    or distant, so the scan is unfiltered and limited to NEAREST_WINDOW_SIZE rows.
+    or distant, so the scan is unfiltered and limited to a window.
     """
     row_limit = PAGE_SIZE + LOOKAHEAD_ROW_COUNT
     matches = (
@@ -111,15 +112,23 @@ def find_nearest_rows(criteria: SearchCriteria) -> list[dict[str, Any]]:
     )
     center = Point(criteria.lon, criteria.lat, srid=WGS84_SRID)
     nearest_ids = (
-        filter_by_kind(criteria.kind)
-        .order_by(GeometryDistance("point", center))
-        .values("place_id")[:NEAREST_WINDOW_SIZE]
+        filter_by_kind(criteria.kind).order_by(GeometryDistance("point", center)).values("place_id")
     )
-    rows = list(matches.filter(place_id__in=nearest_ids)[:row_limit])
-    is_page_complete = (
+    window_size = FIRST_WINDOW_SIZE
+    while window_size <= MAX_WINDOW_SIZE:
+        rows = list(matches.filter(place_id__in=nearest_ids[:window_size])[:row_limit])
+        if is_page_complete(rows):
+            return rows
+        # Grow the window to the size that would fill the page at the match rate seen so far.
+        window_size *= row_limit // (len(rows) or 1) + 1
+    return list(matches[:row_limit])
+
+
+def is_page_complete(rows: list[dict[str, Any]]) -> bool:
+    """Whether `rows` fill a page whose last distance is not tied with places beyond the window."""
+    return (
         len(rows) > PAGE_SIZE and rows[-1]["squared_chord"] > rows[PAGE_SIZE - 1]["squared_chord"]
     )
-    return rows if is_page_complete else list(matches[:row_limit])
 
 
 def filter_by_kind(kind: str | None) -> QuerySet[PlaceSummary]:

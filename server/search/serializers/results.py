@@ -35,8 +35,18 @@ class PlaceSummarySerializer(serializers.Serializer[Any]):
     siteCount = serializers.IntegerField(source="site_count", allow_null=True)
 
 
+COLUMN_BY_FIELD = {name: field.source for name, field in PlaceSummarySerializer().fields.items()}
+
+
+class RowListSerializer(serializers.ListSerializer[Any]):
+    """Only renames the columns of `values()` rows, whose values are already JSON types."""
+
+    def to_representation(self, data: Any) -> list[Any]:
+        return [{name: row[column] for name, column in COLUMN_BY_FIELD.items()} for row in data]
+
+
 class SearchPageSerializer(serializers.Serializer[SearchPage]):
-    results = PlaceSummarySerializer(many=True)
+    results = RowListSerializer(child=PlaceSummarySerializer())
     nextCursor = CursorField(source="next_cursor", allow_null=True)
     correctedQuery = serializers.CharField(source="corrected_query", allow_null=True)
     hazardKinds = serializers.DictField(
