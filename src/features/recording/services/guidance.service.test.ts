@@ -90,7 +90,35 @@ describe('progress with 5 m noise', () => {
   });
 });
 
+describe.each([
+  ['on the last stretch of a loop', LOOP, '20,0 19,0'],
+  ['at the start of a loop', LOOP, '0,0 0,1'],
+  ['at the start of an out-and-back', OUT_AND_BACK, '0,0 0,1'],
+])('after a 20-minute wait %s', (_name, route, path) => {
+  const positions = simulateWalk(buildLine(path), { noiseM: 5, durationS: 1200 }).map(getPosition);
+
+  it('has made no progress', () => {
+    const progressesM = followLine(route, positions).map(({ matcher }) => matcher!.match.progressM);
+
+    expect(Math.max(...progressesM)).toBeLessThan(50);
+  });
+
+  it('sets isOffRoute on the wrong trail', () => {
+    const wrongPositions = simulateWalk(buildLine('0,0 0,-100')).map(getPosition);
+
+    expect(followLine(route, [...positions, ...wrongPositions]).at(-1)!.isOffRoute).toBe(true);
+  });
+});
+
 describe('hasArrived', () => {
+  it.each([
+    ['a loop', '0,0 0,500 500,500 500,0 0,0'],
+    ['a 200 m out-and-back', '0,0 0,100 0,0'],
+    ['a 60 m route', '0,0 0,60'],
+  ])('is set at the end of %s', (_name, path) => {
+    expect(walkPath(buildLine(path), path).at(-1)!.hasArrived).toBe(true);
+  });
+
   it('is never set by passing the end of a loop on the way to its start', () => {
     expect(walkPath(LOOP, '200,0 0,0 0,300').some(({ hasArrived }) => hasArrived)).toBe(false);
   });

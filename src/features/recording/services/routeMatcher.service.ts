@@ -8,6 +8,9 @@ import type { RouteCandidate } from './routeIndex.service';
 
 // Costs accumulate once per step rather than per fix, so that noise at rest is no evidence.
 const STEP_M = 15;
+// Travel is measured in strides that neither noise nor a walk around the parking lot can make.
+const MAX_STRIDE_M = 100;
+const MIN_STRIDES_PER_ROUTE = 10;
 // Noise inflates the distance moved, so advancing less than it costs little.
 const SHORTFALL_COST_PER_M = 0.5;
 // With these costs, turning back is recognized within 50 m.
@@ -39,7 +42,8 @@ export interface MatcherState {
   /** The hypotheses at `stepPosition`, best first. */
   hypotheses: Hypothesis[];
   stepPosition: LonLat;
-  /** The sum of all steps. */
+  stridePosition: LonLat;
+  /** The sum of the strides up to `stridePosition`. */
   traveledM: number;
 }
 
@@ -61,6 +65,18 @@ function computeTransitionCost(
     : jumpCost + DIRECTION_CHANGE_COST;
 }
 
+function advanceTravel(
+  state: MatcherState | null,
+  position: LonLat,
+  strideM: number,
+): Pick<MatcherState, 'stridePosition' | 'traveledM'> {
+  const { stridePosition, traveledM } = state ?? { stridePosition: position, traveledM: 0 };
+  const movedM = measureDistanceM(stridePosition, position);
+  return movedM < strideM
+    ? { stridePosition, traveledM }
+    : { stridePosition: position, traveledM: traveledM + movedM };
+}
+
 /** Returns the state after the hiker has moved to `position`, which has `candidates`. */
 export function matchPosition(
   state: MatcherState | null,
@@ -69,6 +85,10 @@ export function matchPosition(
   lengthM: number,
 ): MatcherState | null {
   const movedM = state ? measureDistanceM(state.stepPosition, position) : 0;
+  const strideM = Math.min(lengthM / MIN_STRIDES_PER_ROUTE, MAX_STRIDE_M);
+  const travel = advanceTravel(state, position, strideM);
+  // A hiker who has not set out is not finishing, however long the wait beside a loop's end.
+  const maxProgressM = travel.traveledM === 0 ? lengthM - 2 * strideM : Infinity;
   const computePathCost = (match: RouteMatch): number => {
     if (!state)
       return (
@@ -91,10 +111,11 @@ export function matchPosition(
         cost: computePathCost(match) + Math.max(offsetM - FREE_OFFSET_M, 0),
       })),
     )
+    .filter(({ progressM }) => progressM <= maxProgressM)
     .sort((first, second) => first.cost - second.cost)
     .slice(0, MAX_HYPOTHESIS_COUNT);
   const [match] = hypotheses;
   if (!match) return state;
-  if (state && movedM < STEP_M) return { ...state, match };
-  return { match, hypotheses, stepPosition: position, traveledM: (state?.traveledM ?? 0) + movedM };
+  if (state && movedM < STEP_M) return { ...state, ...travel, match };
+  return { ...travel, match, hypotheses, stepPosition: position };
 }
