@@ -31,6 +31,15 @@ it.each(SEEDS)('ignores slow drift while the reported speed is 0 (seed %i)', (se
   expect(measureRecordedStats(fixes.map((fix) => ({ ...fix, speedMps: 0 }))).distanceM).toBe(0);
 });
 
+it.each([1, 2, 3, 4, 5, 6])(
+  'ignores slow drift at rest with no reported speed (seed %i)',
+  (seed) => {
+    const fixes = simulateWalk(STRAIGHT_LINE, { ...REST, driftTimeS: 60, seed });
+
+    expect(measureRecordedStats(fixes).distanceM).toBe(0);
+  },
+);
+
 it('adds under 50 m of gain in a flat half hour with 5 m of altitude drift', () => {
   const fixes = simulateWalk(buildLine('0,0 0,2160'), { noiseM: 5, driftTimeS: 60 });
 

@@ -30,7 +30,7 @@ const MAX_SPEED_MPS = 12;
 const MAX_REJECTED_FIX_COUNT = 5;
 
 /** A linked list, so that appending takes constant time and leaves earlier states unchanged. */
-export interface TrackNode {
+interface TrackNode {
   point: TrackPoint;
   isSegmentStart: boolean;
   previous: TrackNode | null;
@@ -86,7 +86,8 @@ function computeMinStepM(fixes: RecordedFix[], wasMoving: boolean): number {
     1,
   );
   const speedsMps = fixes.map(({ speedMps }) => speedMps).filter((value) => value !== null);
-  const isAtRest = speedsMps.length > 0 && computeMean(speedsMps, 2) < MAX_RESTING_SPEED_MPS;
+  const isAtRest =
+    speedsMps.length > 0 ? computeMean(speedsMps, 2) < MAX_RESTING_SPEED_MPS : !wasMoving;
   // Averaging does not remove slow drift, so at rest the fixes count as one sample.
   const errorM = accuracyM / Math.sqrt(isAtRest ? 1 : fixes.length);
   const factor = wasMoving && !isAtRest ? MOVING_STEP_FACTOR : FIRST_STEP_FACTOR;
