@@ -42,9 +42,13 @@ export function useHikeOutlook(stats: LiveStats): HikeOutlook {
     };
   const finishMs =
     Math.ceil((stats.nowMs + minutes * 60_000) / FINISH_TIME_STEP_MS) * FINISH_TIME_STEP_MS;
-  return {
-    ...outlook,
-    finishMs,
-    remark: sunsetMs === null ? null : describeDaylightMargin(stats.nowMs, finishMs, sunsetMs),
-  };
+  const remark = sunsetMs === null ? null : describeDaylightMargin(stats.nowMs, finishMs, sunsetMs);
+  // Without the climb, the estimate can be hours short, so it must not promise daylight.
+  if (remaining.gainM === null && !remark?.isWarning)
+    return {
+      ...outlook,
+      finishMs,
+      remark: { text: 'Climb unknown: allow longer', isWarning: true },
+    };
+  return { ...outlook, finishMs, remark };
 }

@@ -28,6 +28,16 @@ it('approaches the pace of a hiker who takes twice the standard time', () => {
   expect(estimateRemainingMinutes(FIVE_FLAT_KM, FIVE_FLAT_KM, 7200)).toBe(108);
 });
 
+it('does not assume that an unknown climb ahead is flat', () => {
+  expect(
+    estimateRemainingMinutes(
+      { distanceM: 5000, gainM: null },
+      { distanceM: 5000, gainM: 600 },
+      7200,
+    ),
+  ).toBe(108);
+});
+
 it("returns the local day's sunset after midnight UTC", () => {
   const sunsetMs = computeSunsetMs([-119.56, 37.73], Date.parse('2026-09-19T18:00-07:00'))!;
 

@@ -25,8 +25,11 @@ export function estimateRemainingMinutes(
   completed: Effort,
   elapsedS: number,
 ): number {
-  const paceRatio =
-    (elapsedS / 60 + PRIOR_MINUTES) / (computeStandardMinutes(completed) + PRIOR_MINUTES);
+  // An unknown climb ahead is taken to resemble the climb so far, rather than to be flat.
+  const completedMinutes = computeStandardMinutes(
+    remaining.gainM === null ? { ...completed, gainM: null } : completed,
+  );
+  const paceRatio = (elapsedS / 60 + PRIOR_MINUTES) / (completedMinutes + PRIOR_MINUTES);
   return (
     computeStandardMinutes(remaining) *
     Math.min(Math.max(paceRatio, MIN_PACE_RATIO), MAX_PACE_RATIO)
