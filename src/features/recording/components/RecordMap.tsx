@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { buildTrackOverlay } from '@/features/activities';
 import { HazardMap } from '@/features/hazards';
-import { LiveShareButton } from '@/features/live-share';
+import { LiveShareButton, useActiveShare } from '@/features/live-share';
 import {
   buildRouteOverlay,
   LocateButton,
@@ -25,14 +25,17 @@ import { convertToSharedRoute } from '../services/plannedRoute.service';
 import { listSegments } from '../services/trackFilter.service';
 import { useRecordingState } from '../store/recordingStore';
 
+const CREDIT_HEIGHT = 26;
 const SCALE_AND_CREDIT_HEIGHT = 56;
-// On less map than this, the button would cover the hiker or the way back to the route.
-const MIN_MAP_HEIGHT_FOR_SHARE_BUTTON = 240;
+// To keep the hiker visible on less map than this, Share hike is hidden and Check in covers the scale.
+const COMPACT_MAP_HEIGHT = 240;
 
 /** The route, the live track and the way back to the route, centered on the hiker until dragged. */
 export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
   const colors = useColors();
-  const mapHeight = useWindowDimensions().height - topInset - bottomInset;
+  const isCompact = useWindowDimensions().height - topInset - bottomInset < COMPACT_MAP_HEIGHT;
+  const shareButtonBottom = bottomInset + (isCompact ? CREDIT_HEIGHT : SCALE_AND_CREDIT_HEIGHT);
+  const isSharing = useActiveShare() !== undefined;
   const homeCamera = useHomeCamera();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [isMapReady, setIsMapReady] = useState(false);
@@ -84,8 +87,8 @@ export function RecordMap({ topInset, bottomInset }: MapInsets): ReactNode {
           if (isUserGesture) setIsTracking(false);
         }}
       />
-      {hasRecording && mapHeight >= MIN_MAP_HEIGHT_FOR_SHARE_BUTTON && (
-        <View style={[styles.shareButton, { bottom: bottomInset + SCALE_AND_CREDIT_HEIGHT }]}>
+      {hasRecording && (isSharing || !isCompact) && (
+        <View style={[styles.shareButton, { bottom: shareButtonBottom }]}>
           <LiveShareButton route={route && convertToSharedRoute(route)} />
         </View>
       )}

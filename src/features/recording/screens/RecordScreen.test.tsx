@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
+import { createSignedInServices } from '@test/accountFactories';
 import { createTestServices } from '@test/createTestServices';
 import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
-import { buildLine, simulateWalk } from '@test/walkFactories';
+import { buildLine, buildPlannedRoute, simulateWalk } from '@test/walkFactories';
 
 import { getRecorder } from '../services/recorder.service';
 
@@ -63,4 +65,29 @@ it('follows the recorded track with Back to start', async () => {
   await pressButton(/Back to start/);
 
   expect(await screen.findByText('0% · 0.3 mi to go')).toBeOnTheScreen();
+});
+
+it('promises no daylight on a route with an unknown climb', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-09-12T09:00-06:00'));
+  const services = createTestServices();
+  await getRecorder(services).startRecording(buildPlannedRoute(buildLine('0,0 0,5000')));
+  await getRecorder(services).addFixes(simulateWalk(buildLine('0,0 0,10')));
+  await renderApp(services, 'record');
+
+  expect(await screen.findByText('Climb unknown: allow longer')).toBeOnTheScreen();
+  clock.mockRestore();
+});
+
+it('keeps Check in when little of the map is visible', async () => {
+  const { services } = await createSignedInServices();
+  await getRecorder(services).startRecording(null);
+  await renderApp(services, 'record');
+  await pressButton('Share hike');
+  await pressButton('Start sharing');
+  await screen.findByText('You’re sharing this hike');
+  await pressButton('Back');
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), height: 700 } }));
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });
