@@ -7,10 +7,8 @@ import { createPositionLookup, measureDistanceM } from '../geo/measurement';
 
 const PROFILE_SPACING_M = 20;
 const MAX_PROFILE_STEP_COUNT = 10_000;
-// With fewer elevations than this, most of a profile would be interpolation.
-const MIN_ELEVATION_COVERAGE = 0.5;
 
-export interface RouteVertex {
+interface RouteVertex {
   position: LonLat;
   distanceAlongM: number;
 }
@@ -42,8 +40,7 @@ function sampleProfile(segments: TrackSegment[]): number[] {
     return elevationM === null ? [] : { distanceAlongM, elevationM };
   });
   const [firstSample] = samples;
-  if (!firstSample || lengthM === 0 || samples.length < points.length * MIN_ELEVATION_COVERAGE)
-    return [];
+  if (!firstSample || lengthM === 0) return [];
 
   const stepCount = Math.min(Math.ceil(lengthM / PROFILE_SPACING_M), MAX_PROFILE_STEP_COUNT);
   let nextIndex = 0;
@@ -66,7 +63,7 @@ export function convertTrackToRoute(name: string, segments: TrackSegment[]): Pla
     lines: getTrackLines(segments),
     lengthM: distanceM,
     gainM,
-    profile: sampleProfile(segments),
+    profile: gainM === null ? [] : sampleProfile(segments),
     waypoints: [],
   };
 }

@@ -47,3 +47,7 @@ it('reports null rather than 0 without elevations or times', () => {
     startedAtMs: null,
   });
 });
+
+it('reports no gain if most points have no elevation', () => {
+  expect(computeTrackStats([buildSegment(2), buildSegment(9, { ele: null })]).gainM).toBeNull();
+});

@@ -9,11 +9,13 @@ import type { LonLat } from '../geo/coordinates';
 import { measureDistanceM } from '../geo/measurement';
 
 const MIN_MOVING_SPEED_MPS = 0.2;
+// With fewer elevations than this, the gain would describe only a part of the track.
+const MIN_ELEVATION_COVERAGE = 0.5;
 
 export interface TrackStats {
   pointCount: number;
   distanceM: number;
-  /** Null if no point has an elevation. */
+  /** Null if most points have no elevation. */
   gainM: number | null;
   startedAtMs: number | null;
   /** Null if the points have no times, or all have the same time. */
@@ -24,29 +26,36 @@ export interface TrackStats {
 /** The stats of a growing track, in constant space. */
 export interface StatsAccumulator {
   pointCount: number;
+  elevationCount: number;
   distanceM: number;
   durationS: number;
   movingTimeS: number;
   startedAtMs: number | null;
-  /** The gain of all segments but the current one; null until a point has an elevation. */
-  closedGainM: number | null;
+  /** The gain of all segments but the current one. */
+  closedGainM: number;
   segmentGain: GainAccumulator;
   previousPoint: TrackPoint | null;
 }
 
 export const EMPTY_STATS_ACCUMULATOR: StatsAccumulator = {
   pointCount: 0,
+  elevationCount: 0,
   distanceM: 0,
   durationS: 0,
   movingTimeS: 0,
   startedAtMs: null,
-  closedGainM: null,
+  closedGainM: 0,
   segmentGain: EMPTY_GAIN_ACCUMULATOR,
   previousPoint: null,
 };
 
 export function getPosition({ lon, lat }: { lon: number; lat: number }): LonLat {
   return [lon, lat];
+}
+
+/** Devices report a missing position as NaN, as 0,0 or out of range. */
+export function isValidPosition(lon: number, lat: number): boolean {
+  return Math.abs(lon) <= 180 && Math.abs(lat) < 90 && (lon !== 0 || lat !== 0);
 }
 
 export function addTrackPoint(stats: StatsAccumulator, point: TrackPoint): StatsAccumulator {
@@ -56,19 +65,20 @@ export function addTrackPoint(stats: StatsAccumulator, point: TrackPoint): Stats
     point.t === null || previous.t === null ? 0 : Math.max(point.t - previous.t, 0) / 1000;
   return {
     pointCount: stats.pointCount + 1,
+    elevationCount: stats.elevationCount + (point.ele === null ? 0 : 1),
     distanceM: stats.distanceM + stepM,
     durationS: stats.durationS + stepS,
     movingTimeS: stats.movingTimeS + (stepM >= stepS * MIN_MOVING_SPEED_MPS ? stepS : 0),
     startedAtMs: stats.startedAtMs ?? point.t,
-    closedGainM: stats.closedGainM ?? (point.ele === null ? null : 0),
+    closedGainM: stats.closedGainM,
     segmentGain:
       point.ele === null ? stats.segmentGain : addElevation(stats.segmentGain, point.ele),
     previousPoint: point,
   };
 }
 
-function getGainM({ closedGainM, segmentGain }: StatsAccumulator): number | null {
-  return closedGainM === null ? null : closedGainM + getAccumulatedGainM(segmentGain);
+function getGainM({ closedGainM, segmentGain }: StatsAccumulator): number {
+  return closedGainM + getAccumulatedGainM(segmentGain);
 }
 
 export function closeSegment(stats: StatsAccumulator): StatsAccumulator {
@@ -82,10 +92,11 @@ export function closeSegment(stats: StatsAccumulator): StatsAccumulator {
 
 export function getAccumulatedStats(stats: StatsAccumulator): TrackStats {
   const isTimed = stats.durationS > 0;
+  const hasElevations = stats.elevationCount / stats.pointCount >= MIN_ELEVATION_COVERAGE;
   return {
     pointCount: stats.pointCount,
     distanceM: stats.distanceM,
-    gainM: getGainM(stats),
+    gainM: hasElevations ? getGainM(stats) : null,
     startedAtMs: stats.startedAtMs,
     durationS: isTimed ? stats.durationS : null,
     movingTimeS: isTimed ? stats.movingTimeS : null,

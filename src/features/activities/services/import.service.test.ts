@@ -67,6 +67,13 @@ it.each([
   expect((await importFiles({ 'a.gpx': first, 'b.gpx': second }))[1]!.status).toBe(expectedStatus);
 });
 
+it('reports an unknown gain if every elevation is 0', async () => {
+  const gpx = writeGpx({ name: 'Plan', segments: [buildSegment(5, { ele: 0 })] });
+  await importFiles({ 'plan.gpx': encodeText(gpx) });
+
+  expect(await listActivities(services.database)).toMatchObject([{ gainM: null }]);
+});
+
 it('discards the times of a planned route', async () => {
   const route = writeGpx({ name: 'Plan', segments: [buildSegment(5)] })
     .replace(/<\/?trkseg>/g, '')

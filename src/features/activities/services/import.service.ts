@@ -29,9 +29,16 @@ export async function pickTrackFiles({ files, filePicker }: Services): Promise<F
 }
 
 function convertToActivity({ format, isPlanned, ...track }: ParsedTrack): NewActivity {
-  const segments = isPlanned
-    ? track.segments.map((points) => points.map((point) => ({ ...point, t: null })))
-    : track.segments;
+  // Some planners and converters write a missing elevation as 0.
+  const hasElevations = track.segments.some((points) => points.some(({ ele }) => ele));
+  const segments = track.segments.map((points) =>
+    points.map(({ lon, lat, ele, t }) => ({
+      lon,
+      lat,
+      ele: hasElevations ? ele : null,
+      t: isPlanned ? null : t,
+    })),
+  );
   return {
     ...track,
     ...computeTrackStats(segments),
