@@ -5,6 +5,12 @@ import type { RouteAlerts } from '@/shared/services';
 
 const CHANNEL_ID = 'off-route';
 const NOTIFICATION_ID = 'off-route';
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
 
 export const routeAlerts: RouteAlerts = {
   async requestPermission() {
@@ -17,8 +23,10 @@ export const routeAlerts: RouteAlerts = {
     return (await Notifications.requestPermissionsAsync()).granted;
   },
   hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
-  // The system drops the notification in the foreground, and the haptic in the background.
+  // The haptic needs no permission, but the system drops it in the background.
   async showAlert(alert) {
+    // Without a handler, the notification is dropped in the foreground, on any screen.
+    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
     await Promise.all([
       notificationAsync(NotificationFeedbackType.Error),
       Notifications.scheduleNotificationAsync({
