@@ -16,3 +16,4 @@ export {
   validateActivityName,
 } from './services/activityText.service';
 export { buildTrackOverlay } from './services/trackOverlay.service';
+export type { ActivityText } from './types';

@@ -1,6 +1,6 @@
 import type { TrackSegment, TrackStats } from '@/shared/track';
 
-export type TrackFormat = 'gpx' | 'tcx' | 'fit';
+type TrackFormat = 'gpx' | 'tcx' | 'fit';
 
 export interface ActivityText {
   name: string;

@@ -1,21 +1,17 @@
+import type { ActivityText } from '@/features/activities';
 import type { RouteSection } from '@/shared/track';
 
 /** A period between a start or resume and a pause. */
-export interface RecordingInterval {
+interface RecordingInterval {
   startMs: number;
   /** Null while recording. */
   endMs: number | null;
 }
 
-export interface ActivityDraft {
-  name: string;
-  notes: string;
-}
-
 /** The hike in progress, from its start until it is saved or discarded. */
 export interface Recording {
   intervals: RecordingInterval[];
-  activityDraft: ActivityDraft;
+  activityDraft: ActivityText;
   followTrailId: string | null;
   /** When fixes stopped because the process ended. Null once the user has responded. */
   interruptedAtMs: number | null;

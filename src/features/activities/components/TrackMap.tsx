@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { buildDotOverlay, MapCanvas, type MapCanvasProps } from '@/features/map';
+import { buildRingOverlay, MapCanvas, type MapCanvasProps } from '@/features/map';
 import { useColors } from '@/shared/design';
 import type { LonLat } from '@/shared/geo/coordinates';
 import { computeBounds, createPositionLookup } from '@/shared/geo/measurement';
@@ -23,7 +23,7 @@ export function TrackMap({ lines, markerDistanceM = null, ...mapProps }: TrackMa
   const findPosition = useMemo(() => createPositionLookup(lines), [lines]);
   const overlays = useMemo(() => {
     const markerPosition = markerDistanceM === null ? undefined : findPosition(markerDistanceM);
-    return [trackOverlay, markerPosition && buildDotOverlay('profile-marker', markerPosition)];
+    return [trackOverlay, markerPosition && buildRingOverlay('profile-marker', markerPosition)];
   }, [trackOverlay, findPosition, markerDistanceM]);
   return (
     <MapCanvas

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { playSuccessHaptic } from '@/shared/haptics';
 import { useServices } from '@/shared/services';
 
 import { refreshActivities } from './useActivities';
@@ -30,9 +31,13 @@ export function useImport({ directory, files }: FileSelection): ImportRun {
   useEffect(() => {
     const controller = new AbortController();
     controllerRef.current = controller;
-    void importTrackFiles(services, { directory, files }, controller.signal, setProgress)
-      .then(setResults)
-      .then(() => refreshActivities(services));
+    void importTrackFiles(services, { directory, files }, controller.signal, setProgress).then(
+      (fileResults) => {
+        setResults(fileResults);
+        if (fileResults.some(({ activityCount }) => activityCount > 0)) playSuccessHaptic();
+        return refreshActivities(services);
+      },
+    );
     return () => controller.abort();
   }, [services, directory, files]);
 

@@ -16,6 +16,7 @@ import { useServices } from '@/shared/services';
 
 import { ActivityList } from '../components/ActivityList';
 import { useActivityList } from '../hooks/useActivities';
+import { EXPORT_FAILURE_MESSAGE } from '../services/activityText.service';
 import { exportAllActivities } from '../services/export.service';
 import { pickTrackFiles } from '../services/import.service';
 
@@ -38,7 +39,7 @@ export function ActivitiesScreen(): ReactNode {
   });
   const exporter = useMutation({
     mutationFn: () => exportAllActivities(services),
-    onError: () => showToast({ message: 'Couldn’t export. Free up some storage and try again.' }),
+    onError: () => showToast({ message: EXPORT_FAILURE_MESSAGE }),
   });
   const importButtonProps = {
     label: 'Import files',

@@ -26,7 +26,11 @@ import { ActivityLoader } from '../components/ActivityLoader';
 import { ActivityStats } from '../components/ActivityStats';
 import { TrackMap } from '../components/TrackMap';
 import { useDeleteActivity } from '../hooks/useDeleteActivity';
-import { formatActivityDate, formatActivitySource } from '../services/activityText.service';
+import {
+  EXPORT_FAILURE_MESSAGE,
+  formatActivityDate,
+  formatActivitySource,
+} from '../services/activityText.service';
 import { exportActivity } from '../services/export.service';
 import type { Activity } from '../types';
 
@@ -135,7 +139,7 @@ function ActivityActions({ activity }: { activity: Activity }): ReactNode {
   const handleDelete = useDeleteActivity(activity);
   const handleExport = (): void =>
     void exportActivity(services, activity).catch(() =>
-      showToast({ message: 'Couldn’t export. Free up some storage and try again.' }),
+      showToast({ message: EXPORT_FAILURE_MESSAGE }),
     );
   const { trailId } = activity;
   return (

@@ -7,6 +7,7 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 4000;
 export const SAVE_FAILURE_MESSAGE =
   'Couldn’t save. Nothing is lost: free up some storage and try again.';
+export const EXPORT_FAILURE_MESSAGE = 'Couldn’t export. Free up some storage and try again.';
 
 const MIN_PACE_DISTANCE_M = 50;
 const MAX_PACE_MINUTES = 1000;

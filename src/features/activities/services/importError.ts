@@ -27,7 +27,7 @@ const REASONS_BY_CODE = {
   storage: 'Couldn’t be stored. Free up some storage and try again',
 };
 
-export type ImportErrorCode = keyof typeof REASONS_BY_CODE;
+type ImportErrorCode = keyof typeof REASONS_BY_CODE;
 
 export class ImportError extends Error {
   constructor(

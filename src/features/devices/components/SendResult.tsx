@@ -29,7 +29,7 @@ function describeOutcome({ status, device }: SendOutcome): {
   return {
     icon: 'export-variant',
     title: 'Handed over as a GPX file',
-    message: `Finish the import in the app for ${device.name}, then check the device. Tarnway can’t see whether the course arrived.`,
+    message: `If you chose the app for ${device.name}, finish the import there, then check the device. Tarnway can’t see whether the course arrived.`,
   };
 }
 

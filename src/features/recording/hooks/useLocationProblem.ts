@@ -1,7 +1,7 @@
 import { useUserLocation } from '@/shared/location/userLocationStore';
 import type { LocationPermission } from '@/shared/services';
 
-export interface LocationProblem {
+interface LocationProblem {
   title: string;
   message: string;
 }

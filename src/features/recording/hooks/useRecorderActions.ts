@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useConfirm, useToast } from '@/shared/components';
+import { playImpactHaptic } from '@/shared/haptics';
 import { getUserLocationStore } from '@/shared/location/userLocationStore';
 import { useServices } from '@/shared/services';
 import type { PlannedRoute } from '@/shared/track';
@@ -29,9 +30,12 @@ export function useRecorderActions(): RecorderActions {
   const showToast = useToast();
   const recorder = getRecorder(services);
 
-  const reportFailure = (operation: Promise<void>, message: string): Promise<boolean> =>
+  const reportOutcome = (operation: Promise<void>, message: string): Promise<boolean> =>
     operation.then(
-      () => true,
+      () => {
+        playImpactHaptic();
+        return true;
+      },
       () => {
         showToast({ message });
         return false;
@@ -56,13 +60,13 @@ export function useRecorderActions(): RecorderActions {
   };
 
   const pauseHike = (): Promise<boolean> =>
-    reportFailure(recorder.pauseRecording(), 'Paused, but your phone may still be using GPS.');
+    reportOutcome(recorder.pauseRecording(), 'Paused, but your phone may still be using GPS.');
 
   return {
     async startHike(route) {
       if (!(await ensureLocation())) return false;
       if (route) await requestAlertPermission();
-      return reportFailure(
+      return reportOutcome(
         recorder.startRecording(route),
         'Couldn’t start recording. Check that location is on and your phone has free storage.',
       );
@@ -70,7 +74,7 @@ export function useRecorderActions(): RecorderActions {
     pauseHike,
     resumeHike: async () =>
       (await ensureLocation()) &&
-      reportFailure(
+      reportOutcome(
         recorder.resumeRecording(),
         'Couldn’t start GPS. Your hike is kept. Try again.',
       ),
@@ -80,7 +84,7 @@ export function useRecorderActions(): RecorderActions {
     },
     async followRoute(route) {
       if (route) await requestAlertPermission();
-      return reportFailure(recorder.setRoute(route), 'Couldn’t follow this route.');
+      return reportOutcome(recorder.setRoute(route), 'Couldn’t follow this route.');
     },
   };
 }

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   ActivityStats,
+  type ActivityText,
   ActivityTextFields,
   SAVE_FAILURE_MESSAGE,
   TrackMap,
   validateActivityName,
 } from '@/features/activities';
 import { Button, Card, EmptyState, Screen, useConfirm, useToast } from '@/shared/components';
+import { playSuccessHaptic } from '@/shared/haptics';
 import { useServices } from '@/shared/services';
 import { getTrackLines } from '@/shared/track';
 
@@ -20,7 +22,6 @@ import { computeRecordingStats } from '../services/recordingRules.service';
 import { saveRecording } from '../services/saveRecording.service';
 import { listSegments } from '../services/trackFilter.service';
 import { getRecordingStore } from '../store/recordingStore';
-import type { ActivityDraft } from '../types';
 
 /** Saves, resumes or discards the stopped hike. Its text is stored as it is typed. */
 export function SaveActivityScreen(): ReactNode {
@@ -44,11 +45,13 @@ export function SaveActivityScreen(): ReactNode {
 
   const save = useMutation({
     mutationFn: () => saveRecording(services, draft),
-    onSuccess: (activityId) =>
-      navigation.dispatch(StackActions.replace('Activity', { activityId })),
+    onSuccess(activityId) {
+      playSuccessHaptic();
+      navigation.dispatch(StackActions.replace('Activity', { activityId }));
+    },
     onError: () => showToast({ message: SAVE_FAILURE_MESSAGE }),
   });
-  const handleDraftChange = (newDraft: ActivityDraft): void => {
+  const handleDraftChange = (newDraft: ActivityText): void => {
     setDraft(newDraft);
     void recorder.setActivityDraft(newDraft);
   };

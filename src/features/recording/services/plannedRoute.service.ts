@@ -1,6 +1,6 @@
 import { readActivity } from '@/features/activities';
 import type { SharedRoute } from '@/features/live-share';
-import { loadPlace, type Place } from '@/features/places';
+import { getPlaceQueryKey, loadPlace, type Place } from '@/features/places';
 import { getQueryClient, type Schemas } from '@/shared/api';
 import { joinDetails } from '@/shared/format';
 import { getRouteLines } from '@/shared/geo/measurement';
@@ -80,7 +80,7 @@ export async function loadPlannedRoute(
   const { placeId, section } = reference;
   // A trail whose page is open can be followed even if the signal has dropped since it loaded.
   const place =
-    getQueryClient(services).getQueryData<Place>(['place', placeId]) ??
+    getQueryClient(services).getQueryData<Place>(getPlaceQueryKey(placeId, 'page')) ??
     (await loadPlace(services, placeId));
   const route = convertPlaceToRoute(place);
   return route && section ? sliceRoute(route, section) : route;

@@ -174,6 +174,14 @@ describe('after the process has ended', () => {
     ).toBe(100);
   });
 
+  it('stores fixes from before the interruption that arrive after the launch', async () => {
+    setTime(START_TIME_MS + HOUR_MS);
+    const services = await relaunchApp(previousServices);
+    await getRecorder(services).addFixes([...FIXES.slice(101), ...walkPath('0,900 0,950')]);
+
+    expect(await readFixPage(services.database, 0)).toHaveLength(FIXES.length);
+  });
+
   it('keeps recording if the system restarts the task with the app closed', async () => {
     setTime(START_TIME_MS + HOUR_MS);
     const services = createTestServices(previousServices);
@@ -197,6 +205,15 @@ describe('following', () => {
     expect(services.routeAlerts.showAlert.mock.calls).toEqual([
       [{ title: 'Off route', body: 'Route is 50 m west' }],
     ]);
+  });
+
+  it('stores the fixes while an alert is still pending', async () => {
+    const services = await startRecording(ROUTE);
+    services.routeAlerts.showAlert.mockReturnValue(new Promise(() => undefined));
+    const fixes = walkPath('0,100 80,100');
+    await deliverFixes(services, fixes);
+
+    expect(await readFixPage(services.database, 0)).toHaveLength(fixes.length);
   });
 
   it('dismisses the alert back on the route', async () => {

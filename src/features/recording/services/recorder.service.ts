@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { ActivityText } from '@/features/activities';
 import type { SqlExecutor } from '@/shared/database';
 import { getPreferencesStore, loadPreferences } from '@/shared/preferences/preferencesStore';
 import { type LocationFix, scopeToServices, type Services } from '@/shared/services';
@@ -27,12 +28,13 @@ import {
   isRecording,
   MAX_FIX_GAP_MS,
   openInterval,
+  postponeInterruption,
   validateFix,
 } from './recordingRules.service';
 import { describeDeviation } from './recordingText.service';
 import { listSegments } from './trackFilter.service';
 import { getRecordingStore, IDLE_STATE, type RecordingState } from '../store/recordingStore';
-import type { ActivityDraft, RecordedFix, Recording } from '../types';
+import type { RecordedFix, Recording } from '../types';
 
 // Bounds the work of each failed attempt while the disk stays full.
 const MAX_FIXES_PER_TRANSACTION = 100;
@@ -88,7 +90,7 @@ class Recorder {
       this.applyChanges({
         recording: { ...closeInterval(recording, endMs), interruptedAtMs: null },
       });
-      await this.updateGuidance(suspendGuidance(this.state.guidance));
+      this.updateGuidance(suspendGuidance(this.state.guidance));
       await this.services.backgroundLocation.stopUpdates();
     });
   }
@@ -110,7 +112,7 @@ class Recorder {
       this.applyChanges({
         recording: { ...recording, followTrailId: route?.trailId ?? recording.followTrailId },
       });
-      await this.updateGuidance(INITIAL_GUIDANCE);
+      this.updateGuidance(INITIAL_GUIDANCE);
     });
   }
 
@@ -121,10 +123,12 @@ class Recorder {
   }
 
   setAlertsMuted(isMuted: boolean): Promise<void> {
-    return this.updateRecording(() => this.updateGuidance({ ...this.state.guidance, isMuted }));
+    return this.updateRecording(async () =>
+      this.updateGuidance({ ...this.state.guidance, isMuted }),
+    );
   }
 
-  setActivityDraft(activityDraft: ActivityDraft): Promise<void> {
+  setActivityDraft(activityDraft: ActivityText): Promise<void> {
     return this.updateRecording(async (recording) =>
       this.applyChanges({ recording: { ...recording, activityDraft } }),
     );
@@ -140,6 +144,8 @@ class Recorder {
       const interruptedRecording = this.checkForInterruption(restartMs);
       if (interruptedRecording)
         this.applyChanges({ recording: openInterval(interruptedRecording, restartMs) });
+      else if (this.state.recording?.interruptedAtMs)
+        this.applyChanges({ recording: postponeInterruption(this.state.recording, batch) });
 
       const { recording, route, guidance } = this.state;
       if (!isRecording(recording)) await this.services.backgroundLocation.stopUpdates();
@@ -150,7 +156,7 @@ class Recorder {
       const positions = this.fixLog.addFixes(fixes).map(getPosition);
       this.setState({ track: this.fixLog.track });
       if (route && isRecording(recording))
-        await this.updateGuidance(
+        this.updateGuidance(
           positions.reduce(
             (previous, position) => advanceGuidance(previous, route.index, position),
             guidance,
@@ -254,7 +260,8 @@ class Recorder {
     return this.state.recording;
   }
 
-  private async updateGuidance(guidance: Guidance): Promise<void> {
+  /** Does not wait for the alert, so that a slow notification service cannot hold up the fixes. */
+  private updateGuidance(guidance: Guidance): void {
     const previousAlertDistanceM = this.state.guidance.alertDistanceM;
     this.applyChanges({ guidance });
     if (guidance.alertDistanceM === previousAlertDistanceM) return;
@@ -267,7 +274,7 @@ class Recorder {
             body: describeDeviation(guidance.deviation, unitSystem),
           })
         : routeAlerts.dismissAlert();
-    await request.catch((error: unknown) => console.warn('Off-route alert failed', error));
+    request.catch((error: unknown) => console.warn('Off-route alert failed', error));
   }
 
   private async writeChanges(): Promise<void> {

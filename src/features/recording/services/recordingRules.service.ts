@@ -1,6 +1,7 @@
 import type { LocationFix } from '@/shared/services';
 import {
   computeTrackStats,
+  isValidPosition,
   type PlannedRoute,
   type TrackSegment,
   type TrackStats,
@@ -47,6 +48,17 @@ export function openInterval(recording: Recording, startMs: number): Recording {
   return { ...recording, intervals: [...recording.intervals, { startMs, endMs: null }] };
 }
 
+/** Moves an interruption past the fixes that precede it but were delivered after the launch. */
+export function postponeInterruption(recording: Recording, batch: LocationFix[]): Recording {
+  const interval = recording.intervals.at(-1);
+  if (!interval?.endMs || interval.endMs !== recording.interruptedAtMs) return recording;
+  let { endMs } = interval;
+  for (const timeMs of batch.map((fix) => fix.timestampMs).sort((first, second) => first - second))
+    if (timeMs > endMs && timeMs - endMs <= MAX_FIX_GAP_MS) endMs = timeMs;
+  const intervals = [...recording.intervals.slice(0, -1), { ...interval, endMs }];
+  return { ...recording, intervals, interruptedAtMs: endMs };
+}
+
 /** Returns the time on the timer, which excludes pauses. */
 export function computeElapsedS({ intervals }: Recording, nowMs: number): number {
   return intervals.reduce(
@@ -71,9 +83,8 @@ export function validateFix(
     ({ startMs, endMs }) =>
       timestampMs >= startMs && timestampMs <= (endMs ?? nowMs + MAX_CLOCK_SKEW_MS),
   );
-  const hasValidPosition = Math.abs(lon) <= 180 && Math.abs(lat) < 90 && (lon !== 0 || lat !== 0);
   const isAccurate = accuracyM !== null && accuracyM <= MAX_ACCURACY_M;
-  if (intervalIndex === -1 || !hasValidPosition || !isAccurate) return null;
+  if (intervalIndex === -1 || !isValidPosition(lon, lat) || !isAccurate) return null;
   // Android reports a missing altitude as exactly 0.
   const hasAltitude = Boolean(altitudeM) && (altitudeAccuracyM ?? 0) <= MAX_ALTITUDE_ACCURACY_M;
   return {

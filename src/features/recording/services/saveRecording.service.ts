@@ -1,12 +1,11 @@
-import { insertActivity, refreshActivities } from '@/features/activities';
+import { type ActivityText, insertActivity, refreshActivities } from '@/features/activities';
 import type { Services } from '@/shared/services';
 
-import type { ActivityDraft } from '../types';
 import { getRecorder } from './recorder.service';
 import { computeRecordingStats } from './recordingRules.service';
 
 /** Turns the recording into an activity and returns its id. */
-export async function saveRecording(services: Services, draft: ActivityDraft): Promise<string> {
+export async function saveRecording(services: Services, draft: ActivityText): Promise<string> {
   const activityId = await getRecorder(services).finishRecording(
     (transaction, recording, segments) =>
       insertActivity(transaction, {
