@@ -15,7 +15,7 @@ from search.spelling import correct_token
 from search.sphere import compute_unit_vector, convert_to_squared_chord
 
 PAGE_SIZE = 30
-FIRST_WINDOW_SIZE = 400
+FIRST_WINDOW_SIZE = 120
 MAX_WINDOW_SIZE = 1600
 # Rows read past the page, to see whether a tie in distance ends inside the window.
 LOOKAHEAD_ROW_COUNT = 25
