@@ -22,7 +22,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${ICON_DIRECTORY}/icon.png`,
-  ios: { bundleIdentifier: 'app.tarnway', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.tarnway',
+    config: { usesNonExemptEncryption: false },
+    // Lets an off-route alert through a Focus mode and the scheduled summary.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: 'app.tarnway',
     adaptiveIcon: {

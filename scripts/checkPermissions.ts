@@ -69,7 +69,9 @@ assert.deepEqual(
   IOS_USAGE_KEYS,
 );
 assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['location']);
-assert.deepEqual(ios.entitlements, {});
+assert.deepEqual(ios.entitlements, {
+  'com.apple.developer.usernotifications.time-sensitive': true,
+});
 console.log(
   `android: ${permissions.size} permissions; ios: ${IOS_USAGE_KEYS.length} usage descriptions`,
 );

@@ -68,7 +68,7 @@ beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 it('boots with no signal to the topo map of the configured server', async () => {
   const map = await launchPhoneEntry();
 
-  expect(map.props.mapStyle.sources.contours.tiles).toEqual([
+  expect(JSON.parse(map.props.mapStyle).sources.contours.tiles).toEqual([
     'https://tarnway.test/map/tiles/contours/{z}/{x}/{y}',
   ]);
 });

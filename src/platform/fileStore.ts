@@ -2,17 +2,19 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore, StoredPath } from '@/shared/services';
 
-function splitPath(path: StoredPath): [Directory, ...string[]] {
+/** `Paths.join` leaves brackets, `|` and `^` unencoded, and Android's `java.net.URI` rejects them. */
+function buildUri(path: StoredPath): string {
   const [root, ...segments] = path.split('/');
-  return [root === 'cache' ? Paths.cache : Paths.document, ...segments];
+  const uri = Paths.join(root === 'cache' ? Paths.cache : Paths.document, ...segments);
+  return uri.replace(/[[\]|^]/g, encodeURIComponent);
 }
 
 export function getFile(path: StoredPath): File {
-  return new File(...splitPath(path));
+  return new File(buildUri(path));
 }
 
 export function getDirectory(path: StoredPath): Directory {
-  return new Directory(...splitPath(path));
+  return new Directory(buildUri(path));
 }
 
 function prepareDestination(path: StoredPath): File {

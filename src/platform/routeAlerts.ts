@@ -31,7 +31,7 @@ export const routeAlerts: RouteAlerts = {
       notificationAsync(NotificationFeedbackType.Error),
       Notifications.scheduleNotificationAsync({
         identifier: NOTIFICATION_ID,
-        content: { ...alert, sound: true },
+        content: { ...alert, sound: true, interruptionLevel: 'timeSensitive' },
         trigger: { channelId: CHANNEL_ID },
       }),
     ]);

@@ -5,16 +5,18 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync as loadFonts } from 'expo-font';
 
+import { startSession } from '@/features/auth';
+import { startBookmarkDownloads } from '@/features/bookmarks';
+import { startCourseQueue } from '@/features/devices';
 import { installBundledMap, loadHomeCamera, startPrimaryMapRetry } from '@/features/map';
 import { startDownloads, startPlaceIndexRefresh } from '@/features/offline';
+import { getRecorder } from '@/features/recording';
 import { startQueryRefresh } from '@/shared/api';
 import { startUserLocationWatch } from '@/shared/location/userLocationStore';
 import { startConnectionMonitor } from '@/shared/network/connectionStore';
 import { loadPreferences } from '@/shared/preferences/preferencesStore';
 import type { Services, Unsubscribe } from '@/shared/services';
-
-import { startAccountFeatures } from './startAccountFeatures';
-import { startTrackFeatures } from './startTrackFeatures';
+import { startSync } from '@/shared/sync';
 
 /** Loads what the first screen needs and starts background work. It never waits for the network. */
 export async function startApp(services: Services): Promise<Unsubscribe> {
@@ -31,6 +33,7 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
     // On a full disk the app must still open; it then has no backup map.
     installBundledMap(services).catch(() => undefined),
   ]);
+  await getRecorder(services).restoreRecording();
   const stopCallbacks = [
     await startConnectionMonitor(services),
     await startUserLocationWatch(services),
@@ -38,8 +41,10 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
     startPrimaryMapRetry(services),
     await startDownloads(services),
     startPlaceIndexRefresh(services),
-    ...(await startTrackFeatures(services)),
-    ...(await startAccountFeatures(services)),
+    startCourseQueue(services),
+    await startSession(services),
+    startSync(services),
+    startBookmarkDownloads(services),
   ];
   return () => stopCallbacks.forEach((stop) => stop());
 }
