@@ -5,9 +5,8 @@ from xml.etree.ElementTree import Element
 
 from defusedxml import ElementTree
 
-from common.http import fetch_bytes
 from common.upstream_parsing import reject_malformed_response
-from live_shares.messengers.messages import REQUEST_OPTIONS, FeedMessage, validate_position
+from live_shares.messengers.messages import FeedMessage, fetch_feed, validate_position
 from live_shares.models import CheckInKind
 
 FEED_URL = "https://share.garmin.com/Feed/Share/{feed_id}"
@@ -15,10 +14,9 @@ FEED_URL = "https://share.garmin.com/Feed/Share/{feed_id}"
 
 @reject_malformed_response("Garmin")
 def fetch_messages(feed_id: str, since: datetime) -> list[FeedMessage]:
-    content = fetch_bytes(
+    content = fetch_feed(
         FEED_URL.format(feed_id=feed_id),
         params={"d1": f"{since.astimezone(UTC):%Y-%m-%dT%H:%M}Z"},
-        **REQUEST_OPTIONS,
     )
     # Garmin sends an empty body both for an unknown name and for a range without messages.
     if not content.strip():
@@ -46,12 +44,11 @@ def parse_placemark(placemark: Element) -> FeedMessage | None:
         kind = CheckInKind.CHECK_IN if text else CheckInKind.TRACK_POINT
     lon, lat = map(float, coordinates.split(",")[:2])
     has_fix = values.get("Valid GPS Fix") == "True" and not is_reference_point(placemark, values)
+    sent_at = datetime.fromisoformat(placemark.findtext("{*}TimeStamp/{*}when", ""))
     return FeedMessage(
         id=values.get("Id", ""),
         kind=kind,
-        sent_at=datetime.fromisoformat(placemark.findtext("{*}TimeStamp/{*}when", "")).astimezone(
-            UTC
-        ),
+        sent_at=sent_at.astimezone(UTC),
         text=text,
         position=validate_position(lon, lat) if has_fix else None,
     )

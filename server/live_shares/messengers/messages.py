@@ -1,9 +1,11 @@
+import io
 from dataclasses import dataclass
 from datetime import datetime
 
-from live_shares.models import CheckInKind
+from tenacity import stop_after_attempt
 
-REQUEST_OPTIONS = {"timeout_s": 10, "max_bytes": 20_000_000}
+from common.http import download_file
+from live_shares.models import CheckInKind
 
 
 @dataclass(frozen=True)
@@ -16,6 +18,14 @@ class FeedMessage:
     text: str
     # Longitude and latitude, or None without a valid fix.
     position: tuple[float, float] | None
+
+
+def fetch_feed(url: str, params: dict[str, str] | None = None) -> bytes:
+    """Make one attempt only: a retry would exceed the vendor's limit, which can disable a feed."""
+    buffer = io.BytesIO()
+    download_once = download_file.retry_with(stop=stop_after_attempt(1))
+    download_once(url, buffer, params=params, timeout_s=10, max_bytes=20_000_000)
+    return buffer.getvalue()
 
 
 def validate_position(lon: float, lat: float) -> tuple[float, float] | None:

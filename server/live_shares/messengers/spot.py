@@ -1,11 +1,12 @@
 """Globalstar SPOT shared-page feeds, which are JSON."""
 
+import json
 from datetime import UTC, datetime
 from typing import Any
 
-from common.http import UpstreamError, fetch_json
+from common.http import UpstreamError
 from common.upstream_parsing import reject_malformed_response
-from live_shares.messengers.messages import REQUEST_OPTIONS, FeedMessage, validate_position
+from live_shares.messengers.messages import FeedMessage, fetch_feed, validate_position
 from live_shares.models import CheckInKind
 
 FEED_URL = (
@@ -26,7 +27,7 @@ KIND_BY_MESSAGE_TYPE = {
 @reject_malformed_response("SPOT")
 def fetch_messages(feed_id: str, since: datetime) -> list[FeedMessage]:
     """Return the newest 50 messages. A second page would exceed SPOT's limit for one feed."""
-    response = fetch_json(FEED_URL.format(feed_id=feed_id), **REQUEST_OPTIONS)["response"]
+    response = json.loads(fetch_feed(FEED_URL.format(feed_id=feed_id)))["response"]
     if "errors" in response:  # These arrive with HTTP 200.
         codes = [error["code"] for error in wrap_in_list(response["errors"]["error"])]
         if codes == [NO_MESSAGES_CODE]:

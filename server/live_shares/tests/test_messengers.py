@@ -119,6 +119,13 @@ def test_waits_150_seconds_between_calls_to_one_feed(
     assert respx_mock.calls.call_count == expected_call_count
 
 
+@pytest.mark.parametrize("kind", HOST_BY_KIND)
+def test_does_not_retry_failed_request(poll_feed, respx_mock, kind):
+    poll_feed(kind, {"status_code": 503})
+
+    assert respx_mock.calls.call_count == 1
+
+
 def test_waits_2_seconds_between_feeds(poll_feed, start_share):
     start_share("second", messengerKind="spot", messengerFeedId="SecondFeed")
 
@@ -145,6 +152,7 @@ def test_does_not_poll_stopped_share(start_share, respx_mock):
         ("inreach", {"text": '<!DOCTYPE kml [<!ENTITY a "b">]><kml>&a;</kml>'}, "check_failed"),
         ("spot", {"json": {"response": {"errors": {"error": {"code": "E-0195"}}}}}, "no_messages"),
         ("spot", {"json": {"response": {"errors": {"error": {"code": "E-0160"}}}}}, "inaccessible"),
+        ("spot", {"text": "<html></html>"}, "check_failed"),
         ("spot", {"status_code": 503}, "check_failed"),
     ],
 )
