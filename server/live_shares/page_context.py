@@ -4,6 +4,7 @@ from datetime import timedelta
 from typing import Any
 
 from django.conf import settings
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 from shapely.geometry.base import BaseGeometry
 
@@ -27,7 +28,11 @@ HELP_KINDS = [CheckInKind.HELP, CheckInKind.HELP_CANCELED]
 def build_page_context(share: LiveShare) -> dict[str, Any]:
     now = timezone.now()
     check_ins = share.check_ins.filter(created_at__gte=share.created_at).order_by("-created_at")
-    located_check_ins = list(check_ins.exclude(point=None)[:MAX_DRAWN_POSITION_COUNT])
+    # A phone's check-in can carry a fix that is older than an earlier check-in's.
+    positions = check_ins.exclude(point=None).order_by(
+        Coalesce("located_at", "created_at").desc(), "-created_at"
+    )
+    located_check_ins = list(positions[:MAX_DRAWN_POSITION_COUNT])
     messages = check_ins.exclude(kind=CheckInKind.TRACK_POINT)
     route = get_route(share)
     context: dict[str, Any] = {

@@ -36,6 +36,16 @@ def test_position_age_is_that_of_fix(page_path, check_in, client, time_machine):
     assert "50 min ago" in client.get(page_path).text
 
 
+def test_last_position_is_newest_fix(page_path, check_in, client, time_machine):
+    time_machine.shift(timedelta(minutes=40))
+    check_in("newer-fix", point={"type": "Point", "coordinates": [-119.55, 37.739]})
+    time_machine.shift(timedelta(minutes=10))
+
+    check_in("older-fix", locatedAt=START_TIME)
+
+    assert "37.73900, -119.55000" in client.get(page_path).text
+
+
 def test_omits_check_in_from_before_start(page_path, check_in, client):
     check_in(at=START_TIME - timedelta(minutes=1))
 
