@@ -11,12 +11,13 @@ from shapely.geometry.base import BaseGeometry
 from common.geometry import METERS_PER_MILE, convert_to_geos, convert_to_shapely
 from common.time_zones import find_time_zone
 from hazards.reports import build_hazard_report
-from live_shares.models import CheckIn, CheckInKind, LiveShare
+from live_shares.models import CheckIn, CheckInKind, LiveShare, MessengerStatus
 from live_shares.page_map import build_geojson, build_outline, list_shapes
 from live_shares.route_position import locate_on_route
 from places.models import Place
 
 OVERDUE_DELAY = timedelta(hours=2)
+MAX_MESSENGER_POLL_AGE = timedelta(minutes=15)
 OFF_ROUTE_THRESHOLD_M = 100
 COARSE_ACCURACY_M = 100
 MAX_LISTED_CHECK_IN_COUNT = 100
@@ -46,6 +47,7 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
         or check_ins.filter(kind__in=HELP_KINDS).first(),
         "check_ins": messages[:MAX_LISTED_CHECK_IN_COUNT],
         "unlisted_check_in_count": max(messages.count() - MAX_LISTED_CHECK_IN_COUNT, 0),
+        "is_messenger_unchecked": is_messenger_unchecked(share),
         "agency": find_agency_contact(share),
     }
     if route:
@@ -65,6 +67,15 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
             "map_credit": settings.MAP_CREDIT,
         }
     return context
+
+
+def is_messenger_unchecked(share: LiveShare) -> bool:
+    """Whether the share has a feed whose latest poll failed or is late, as when no worker runs."""
+    if share.messenger_feed_id is None:
+        return False
+    poll_age = timezone.now() - (share.messenger_polled_at or share.created_at)
+    failure_statuses = (MessengerStatus.INACCESSIBLE, MessengerStatus.CHECK_FAILED)
+    return share.messenger_status in failure_statuses or poll_age > MAX_MESSENGER_POLL_AGE
 
 
 def get_route(share: LiveShare) -> BaseGeometry | None:

@@ -7,6 +7,7 @@ from live_shares.messengers.polling import poll_due_feeds
 from live_shares.models import CheckIn, LiveShare
 from live_shares.tests.conftest import START_TIME
 
+MESSENGER_WARNING = "couldn’t check the satellite messenger"
 HOST_BY_KIND = {"inreach": "share.garmin.com", "spot": "api.findmespot.com"}
 
 
@@ -133,6 +134,22 @@ def test_waits_2_seconds_between_feeds(poll_feed, start_share):
 
     first_time, second_time = sorted(share.messenger_polled_at for share in LiveShare.objects.all())
     assert (second_time - first_time).total_seconds() >= 2
+
+
+def test_page_warns_of_failed_poll(poll_feed):
+    assert MESSENGER_WARNING in poll_feed("spot", {"status_code": 503})
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "has_warning"), [(14, False), (16, True)])
+def test_page_warns_when_polling_has_stopped(
+    poll_feed, client, time_machine, elapsed_minutes, has_warning
+):
+    poll_feed("spot", build_spot_feed())
+
+    time_machine.shift(elapsed_minutes * 60)
+
+    page = client.get(LiveShare.objects.get().get_url()).text
+    assert (MESSENGER_WARNING in page) == has_warning
 
 
 def test_does_not_poll_stopped_share(start_share, respx_mock):

@@ -17,7 +17,7 @@
   {% else %}
     <h2>No position yet</h2>
   {% endif %}
-  {% if share.messenger_status == "inaccessible" or share.messenger_status == "check_failed" %}
+  {% if is_messenger_unchecked %}
     <p class="caution-text">We couldn’t check the satellite messenger, so its messages may be missing.</p>
   {% endif %}
   <ol class="timeline">
