@@ -62,5 +62,7 @@ def build_outline(shapes: list[Shape]) -> list[dict[str, Any]]:
     outline = []
     for role, geometry in shapes:
         points = (shapely.get_coordinates(geometry) - center) * scale + OUTLINE_SIZE / 2
-        outline.append({"role": role, "points": points.round(1).tolist()})
+        # Formatted here, because a template loop over a long route is slow.
+        pairs = [(f"{x:.1f}", f"{y:.1f}") for x, y in points.tolist()]
+        outline.append({"role": role, "start": pairs[0], "points": " ".join(map(",".join, pairs))})
     return outline

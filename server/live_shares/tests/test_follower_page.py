@@ -107,6 +107,10 @@ def test_locates_position_on_route(start_share, check_in, client, position, expe
     assert expected_text in client.get(page_path).text
 
 
+def test_draws_outline_north_up(page_path, client):
+    assert '<polyline points="195.0,216.0 195.0,24.0"/>' in client.get(page_path).text
+
+
 def test_marks_coarse_position(page_path, check_in, client):
     check_in(accuracyM=3200)
 

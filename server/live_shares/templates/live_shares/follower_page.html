@@ -17,9 +17,9 @@
         <text x="12" y="20">↑ N</text>
         {% for shape in outline %}
           {% if shape.role == "route" %}
-            <polyline points="{% for x, y in shape.points %}{{ x }},{{ y }} {% endfor %}"/>
+            <polyline points="{{ shape.points }}"/>
           {% else %}
-            <circle class="{{ shape.role }}" cx="{{ shape.points.0.0 }}" cy="{{ shape.points.0.1 }}" r="{% if shape.role == 'latest' %}8{% elif shape.role == 'track' %}2{% else %}5{% endif %}"/>
+            <circle class="{{ shape.role }}" cx="{{ shape.start.0 }}" cy="{{ shape.start.1 }}" r="{% if shape.role == 'latest' %}8{% elif shape.role == 'track' %}2{% else %}5{% endif %}"/>
           {% endif %}
         {% endfor %}
       </svg>
