@@ -5,6 +5,7 @@ All progress is in the database, so after a crash a campground is simply still d
 
 import logging
 from datetime import timedelta
+from typing import Any
 
 from django.db import transaction
 from django.db.models import Min, Q, QuerySet
@@ -71,7 +72,7 @@ def poll_campground(campground_id: str) -> None:
                 watch,
                 filter_calendars(calendars, sites, watch.site_filter),
                 nights,
-                can_email=watch.id not in throttled_watch_ids,
+                is_throttled=watch.id in throttled_watch_ids,
             )
         Watch.objects.bulk_update(watches, POLLING_FIELDS, batch_size=200)
 
@@ -102,7 +103,7 @@ def record_check(watch: Watch, responses: list[ProviderResponse | None]) -> None
 
 
 def report_vacancies(
-    watch: Watch, calendars: Calendars, nights: list[str], *, can_email: bool
+    watch: Watch, calendars: Calendars, nights: list[str], *, is_throttled: bool
 ) -> None:
     """Queue an alert if `calendars` has a vacancy that `watch` has not reported."""
     vacancies = find_vacancies(calendars, nights, requires_whole_stay=watch.requires_whole_stay)
@@ -111,13 +112,21 @@ def report_vacancies(
     if not watch.has_check_failed:
         # A night that was booked and is then freed again counts as new.
         reported_keys &= vacancy_keys
-    if can_email and vacancy_keys - reported_keys:
-        VacancyAlert.objects.create(
-            watch=watch,
-            sites=[
-                {"code": calendars[site_id]["code"], "nights": available_nights}
-                for site_id, available_nights in vacancies.items()
-            ],
-        )
-        reported_keys |= vacancy_keys
+    if vacancy_keys - reported_keys:
+        sites = [
+            {"code": calendars[site_id]["code"], "nights": available_nights}
+            for site_id, available_nights in vacancies.items()
+        ]
+        if queue_alert(watch, sites, is_throttled=is_throttled):
+            reported_keys |= vacancy_keys
     watch.reported_vacancies = sorted(reported_keys)
+
+
+def queue_alert(watch: Watch, sites: list[Any], *, is_throttled: bool) -> bool:
+    """Return whether an email will list `sites`. A throttled watch can revise its unsent one."""
+    if not is_throttled:
+        watch.alerts.create(sites=sites)
+        return True
+    if watch.has_check_failed:  # `sites` may lack a month that the unsent email lists.
+        return False
+    return bool(watch.alerts.filter(sent_at=None).update(sites=sites, created_at=timezone.now()))

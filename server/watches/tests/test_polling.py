@@ -142,6 +142,19 @@ def test_retries_failed_email_with_same_message_id(vacancy, run_worker, mailoutb
     assert email.message()["Message-ID"] == failed_email.message()["Message-ID"]
 
 
+def test_delayed_email_lists_vacancy_that_opened_during_smtp_failure(
+    vacancy, provider, run_worker, mailoutbox
+):
+    with patch(SEND_MESSAGES, side_effect=SMTPServerDisconnected):
+        run_worker()
+    provider.labels = ["Reserved", "Available"]
+
+    run_worker(after_minutes=15)
+
+    [email] = mailoutbox
+    assert "Site A01: Sat, Jun 19" in email.body
+
+
 def test_provider_failure_is_visible_on_watch(vacancy, provider, run_worker, owner):
     provider.month_route.mock(side_effect=None).respond(500)
 
