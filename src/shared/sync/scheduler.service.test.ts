@@ -114,6 +114,14 @@ it.each([429, 500, 503])('retries a %i later with the same mutationId', async (s
   expect(await listEntries()).toEqual([]);
 });
 
+it('drains the queue on a link that takes 20 s a request', async () => {
+  server.overrideReply = ({ timeout = 0 }) => (timeout < 20_000 ? [408] : undefined);
+
+  await saveAndSync(STOP_SHARING);
+
+  expect(await listEntries()).toEqual([]);
+});
+
 it.each([400, 500])('sends other records while one gets a %i', async (status) => {
   server.overrideReply = ({ url }) => (url === '/user-maps/trip/' ? [status] : undefined);
 

@@ -14,6 +14,8 @@ import type { components } from '../api/schema.generated';
 import type { Services } from '../services';
 
 export const FILE_TRANSFER_TIMEOUT_MS = 5 * 60_000;
+// No screen waits for a mutation, and a queue whose every attempt times out never drains.
+const MUTATION_TIMEOUT_MS = 30_000;
 const METHOD_BY_OPERATION = { create: 'PUT', update: 'PATCH', delete: 'DELETE' };
 
 /** Returns the server's message without the API's field name. */
@@ -76,6 +78,7 @@ async function sendEntry(
   const response = await getApiClient(services).request<Change>({
     method: METHOD_BY_OPERATION[operation],
     url: `/${RESOURCES[kind].path}/${id}/`,
+    timeout: MUTATION_TIMEOUT_MS,
     ...content,
   });
   return response.data;
