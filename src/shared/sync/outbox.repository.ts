@@ -118,7 +118,8 @@ export async function discardEntry(
     accountId,
     buildRecordKey(entry.kind, entry.id),
   );
-  await deleteEntriesOfRecords(transaction, accountId, recordKeys);
+  // An earlier entry deletes the previous record with this id, and must still be sent.
+  await deleteEntriesOfRecords(transaction, accountId, recordKeys, entry.sequence);
 }
 
 async function requeueCorrectedEntries(
@@ -176,9 +177,11 @@ async function deleteEntriesOfRecords(
   executor: SqlExecutor,
   accountId: string,
   recordKeys: string[],
+  minSequence = 0,
 ): Promise<void> {
   await executor.execute(
-    'DELETE FROM outbox WHERE account_id = ? AND record_key IN (SELECT value FROM json_each(?))',
-    [accountId, JSON.stringify(recordKeys)],
+    `DELETE FROM outbox
+     WHERE account_id = ? AND sequence >= ? AND record_key IN (SELECT value FROM json_each(?))`,
+    [accountId, minSequence, JSON.stringify(recordKeys)],
   );
 }

@@ -164,6 +164,17 @@ describe('after a 4xx', () => {
   });
 });
 
+it('keeps the deletion of a review when its replacement is discarded', async () => {
+  const target = { kind: 'review', id: 'ridge' } as const;
+  const fields = { rating: 5, text: '', isHidden: false, createdAt: '2027-01-01T00:00:00Z' };
+  server.overrideReply = () => REFUSAL;
+  await saveAndSync({ ...target, operation: 'delete' }, { ...target, operation: 'create', fields });
+
+  await discardRejectedEntry(services, (await listEntries())[1]!);
+
+  expect(await listEntries()).toMatchObject([{ operation: 'delete' }]);
+});
+
 it('does not delay a live share behind a stalled upload', async () => {
   server.overrideReply = ({ url }) =>
     url === '/photos/view/' ? new Promise(() => undefined) : undefined;
