@@ -57,11 +57,13 @@ class PhotoFileView(APIView):
         """Return a photo of a visible review, or one of the caller's own."""
         is_readable = Q(review__is_hidden=False) | Q(user_id=request.user.pk)
         photo = Photo.objects.filter(is_readable, id=photo_id).first()
-        if photo is None or variant not in VARIANTS:
+        file = getattr(photo, variant) if photo and variant in VARIANTS else None
+        # A phone retries a 5xx before it downloads its other photos, but skips a 404.
+        if file is None or not file.storage.exists(file.name):
             raise NotFound("We couldn’t find that photo.")
         cache_control = "private, max-age=86400" if photo.review_id else "no-store"
         return FileResponse(
-            getattr(photo, variant).open(),
+            file.open(),
             content_type="image/jpeg",
             headers={"Cache-Control": cache_control},
         )

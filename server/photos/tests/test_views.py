@@ -29,6 +29,12 @@ def test_serves_review_photo_unless_hidden(owner, api_client, is_hidden, expecte
     assert api_client.get(path, HTTP_ACCEPT="image/*").status_code == expected_status
 
 
+def test_missing_file_is_not_found(map_photo_path, owner, settings):
+    next(settings.MEDIA_ROOT.rglob("*-image.jpg")).unlink()
+
+    assert owner.get(map_photo_path).status_code == 404
+
+
 def test_repeated_upload_stores_no_second_copy(map_photo_path, owner, settings):
     owner.upload_photo(featureId="spring")
 
