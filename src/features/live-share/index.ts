@@ -1,5 +1,5 @@
 export { LiveShareButton } from './components/LiveShareButton';
-export { useActiveShare } from './hooks/useActiveShare';
+export { useActiveShare, useHasUnsentStop } from './hooks/useActiveShare';
 export { useLiveShareOffer } from './hooks/useLiveShareOffer';
 export { LiveShareScreen } from './screens/LiveShareScreen';
 export type { SharedRoute } from './types';

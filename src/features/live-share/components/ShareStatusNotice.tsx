@@ -25,7 +25,7 @@ export function ShareStatusNotice({ share }: { share: LiveShare }): ReactNode {
         icon="cloud-upload-outline"
         tone="caution"
         title="Followers can’t see your new time yet"
-        message="It will be sent when you have signal."
+        message="It will be sent when you have signal and Tarnway is open."
       />
     );
   if (isLate)

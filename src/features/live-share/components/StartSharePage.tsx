@@ -25,6 +25,7 @@ import { type RecordData, saveMutations } from '@/shared/sync';
 import { ReturnTimeField } from './ReturnTimeField';
 import { RoutePickerSheet } from './RoutePickerSheet';
 import { RoutePicture } from './RoutePicture';
+import { useHasUnsentStop } from '../hooks/useActiveShare';
 import { MESSENGERS } from '../liveShare.config';
 import {
   buildPlannedRoute,
@@ -49,6 +50,7 @@ export function StartSharePage({ previousShare, onStart }: StartSharePageProps):
   const runAction = useAccountAction('Sign in to share your hike');
   const routeStore = getRouteChoiceStore(services);
   const { route } = useStore(routeStore);
+  const hasUnsentStop = useHasUnsentStop();
   const nowMs = useCurrentTime();
   const initialFeedId = previousShare?.messengerFeedId ?? '';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -97,12 +99,12 @@ export function StartSharePage({ previousShare, onStart }: StartSharePageProps):
         </ButtonRow>
       }
     >
-      {previousShare?.isPending && previousShare.url !== '' && (
+      {hasUnsentStop && (
         <Notice
           icon="cloud-upload-outline"
           tone="caution"
           title="Followers can’t see that you stopped yet"
-          message="Your last page stays up, and may mark you overdue, until this phone syncs."
+          message="Your last page stays up, and may mark you overdue, until you open Tarnway with signal."
         />
       )}
       <Text color="textSecondary">

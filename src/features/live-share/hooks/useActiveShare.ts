@@ -9,3 +9,11 @@ export function useActiveShare(): LiveShare | undefined {
     .sort(compareByCreationTime)
     .at(-1);
 }
+
+/** Whether a share that was stopped on this phone is still visible to its followers. */
+export function useHasUnsentStop(): boolean {
+  const shares = useRecords('liveShare').data ?? [];
+  return shares.some(
+    ({ stoppedAt, isPending, url }) => stoppedAt !== null && isPending && url !== '',
+  );
+}

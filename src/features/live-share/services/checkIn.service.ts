@@ -16,7 +16,7 @@ export async function sendCheckIn(
   showToast({
     message: isOnline(services)
       ? 'Sending. Followers can’t see this check-in yet.'
-      : 'Followers can’t see this check-in yet. It’s saved, and will be sent when you have signal.',
+      : 'Followers can’t see this check-in yet. It will be sent when you have signal and Tarnway is open.',
   });
   const unsubscribe = getSyncStore(services).subscribe(({ lastSentEntry }) => {
     if (lastSentEntry?.id !== id) return;

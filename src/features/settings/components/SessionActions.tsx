@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { deleteAccount, signOut } from '@/features/auth';
-import { useActiveShare } from '@/features/live-share';
+import { useActiveShare, useHasUnsentStop } from '@/features/live-share';
 import { describeError } from '@/shared/api';
 import { ListGroup, ListRow, useConfirm, useToast } from '@/shared/components';
 import { formatCount } from '@/shared/format';
@@ -21,6 +21,7 @@ export function SessionActions({ session }: { session: Session }): ReactNode {
   const showToast = useToast();
   const unsentCount = useOutboxSummary().data?.entryCount ?? 0;
   const isSharing = useActiveShare() !== undefined;
+  const hasUnsentStop = useHasUnsentStop();
 
   const sessionEnd = useMutation({
     async mutationFn(endSession: typeof signOut) {
@@ -39,6 +40,8 @@ export function SessionActions({ session }: { session: Session }): ReactNode {
       unsentCount > 0 &&
         `You have ${formatCount(unsentCount, 'unsent change')}. Unsent changes stay on this phone, and sync only if you sign in here again as ${session.email}.`,
       isSharing && 'Your hike stays shared, and you can’t check in or stop it while signed out.',
+      hasUnsentStop &&
+        'Followers can’t see that you stopped sharing. Your page stays up, and may mark you overdue.',
     ].filter(Boolean);
     const confirmation = {
       title: 'Sign out now?',

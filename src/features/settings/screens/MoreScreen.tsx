@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DEFAULT_DISPLAY_NAME, SignInButton, useProfile } from '@/features/auth';
-import { useActiveShare } from '@/features/live-share';
+import { useActiveShare, useHasUnsentStop } from '@/features/live-share';
 import {
   Avatar,
   Badge,
@@ -24,26 +24,12 @@ import { PreferencesSection } from '../components/PreferencesSection';
 /** The More tab. */
 export function MoreScreen(): ReactNode {
   const navigation = useNavigation();
-  const share = useActiveShare();
   return (
     <Screen title="More" isTab>
       <AccountCard />
       <Section title="On the trail">
         <ListGroup>
-          <ListRow
-            icon="access-point"
-            title="Follow my hike"
-            subtitle={share?.title ?? 'Share your route and return time'}
-            trailing={
-              share &&
-              (share.isPending ? (
-                <SyncBadge record={share} />
-              ) : (
-                <Badge label="Sharing" tone="primary" />
-              ))
-            }
-            onPress={() => navigation.navigate('LiveShare')}
-          />
+          <LiveShareRow />
           <ListRow
             icon="watch"
             tone="secondary"
@@ -82,6 +68,28 @@ export function MoreScreen(): ReactNode {
         </Text>
       </View>
     </Screen>
+  );
+}
+
+function LiveShareRow(): ReactNode {
+  const navigation = useNavigation();
+  const share = useActiveShare();
+  const hasUnsentStop = useHasUnsentStop();
+  const inactiveSubtitle = hasUnsentStop
+    ? 'Still shared until this phone syncs'
+    : 'Share your route and return time';
+  return (
+    <ListRow
+      icon="access-point"
+      tone={hasUnsentStop ? 'caution' : 'primary'}
+      title="Follow my hike"
+      subtitle={share?.title ?? inactiveSubtitle}
+      trailing={
+        share &&
+        (share.isPending ? <SyncBadge record={share} /> : <Badge label="Sharing" tone="primary" />)
+      }
+      onPress={() => navigation.navigate('LiveShare')}
+    />
   );
 }
 
