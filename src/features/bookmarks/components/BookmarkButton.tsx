@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAccountAction } from '@/features/auth';
 import type { PlaceSummary } from '@/features/places';
 import { IconButton, type IconButtonProps, useToast } from '@/shared/components';
+import { playImpactHaptic } from '@/shared/haptics';
 import { isOnline } from '@/shared/network/connectionStore';
 import { useServices } from '@/shared/services';
 import { saveMutations, useRecords } from '@/shared/sync';
@@ -38,6 +39,11 @@ export function BookmarkButton({ place, appearance }: BookmarkButtonProps): Reac
         action: { label: 'Undo', onPress: () => addBookmark(createdAt) },
       });
     });
+  const handlePress = (): void => {
+    playImpactHaptic();
+    if (bookmark) removeBookmark(bookmark.createdAt);
+    else addBookmark(new Date().toISOString());
+  };
 
   return (
     <IconButton
@@ -45,9 +51,7 @@ export function BookmarkButton({ place, appearance }: BookmarkButtonProps): Reac
       color={bookmark ? 'primary' : 'text'}
       label={bookmark ? `Remove bookmark for ${place.name}` : `Bookmark ${place.name}`}
       appearance={appearance}
-      onPress={() =>
-        bookmark ? removeBookmark(bookmark.createdAt) : addBookmark(new Date().toISOString())
-      }
+      onPress={handlePress}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { getToastStore } from '@/shared/components';
+import { playSuccessHaptic } from '@/shared/haptics';
 import { isOnline } from '@/shared/network/connectionStore';
 import type { Services } from '@/shared/services';
 import { getSyncStore, type RecordData, saveMutations } from '@/shared/sync';
@@ -21,7 +22,8 @@ export async function sendCheckIn(
   const unsubscribe = getSyncStore(services).subscribe(({ lastSentEntry }) => {
     if (lastSentEntry?.id !== id) return;
     unsubscribe();
-    if (lastSentEntry.rejection === null)
-      showToast({ message: 'Checked in. Your followers can see it.' });
+    if (lastSentEntry.rejection !== null) return;
+    playSuccessHaptic();
+    showToast({ message: 'Checked in. Your followers can see it.' });
   });
 }

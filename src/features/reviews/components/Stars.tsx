@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Text, Touchable } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatCount } from '@/shared/format';
+import { playImpactHaptic } from '@/shared/haptics';
 
 import { RATING_LABELS, RATINGS } from '../reviews.config';
 
@@ -36,6 +37,10 @@ interface StarInputProps {
 
 /** Five large stars to choose a rating with. */
 export function StarInput({ rating, onChange }: StarInputProps): ReactNode {
+  const handlePress = (starNumber: number): void => {
+    playImpactHaptic();
+    onChange(starNumber);
+  };
   return (
     <View style={styles.input}>
       <View role="radiogroup" aria-label="Rating" style={styles.row}>
@@ -45,7 +50,7 @@ export function StarInput({ rating, onChange }: StarInputProps): ReactNode {
             role="radio"
             aria-label={formatCount(starNumber, 'star')}
             aria-checked={starNumber === rating}
-            onPress={() => onChange(starNumber)}
+            onPress={() => handlePress(starNumber)}
             style={styles.star}
           >
             <Icon

@@ -15,6 +15,7 @@ import {
 import { Button, ButtonRow, Card, useConfirm } from '@/shared/components';
 import { radius, shadows, spacing, useColors } from '@/shared/design';
 import { CONTIGUOUS_US_BOUNDS, type LonLat } from '@/shared/geo/coordinates';
+import { playImpactHaptic } from '@/shared/haptics';
 import { useLayoutSize } from '@/shared/hooks';
 import {
   DISCARD_CHANGES_CONFIRMATION,
@@ -125,7 +126,10 @@ export function MapEditor({
       mapRef.current?.moveCamera({ center: [centerLon, centerLat + lat - lowestVisibleLat] });
   };
   const handleMapPress = (press: MapPress): void => {
-    if (draft) return onDraftChange(applyPressToDraft(draft, press));
+    if (draft) {
+      playImpactHaptic();
+      return onDraftChange(applyPressToDraft(draft, press));
+    }
     const featureId = findPressedUserFeature(press)?.featureId;
     onSelect(featureId);
     if (featureId) moveAbovePanel(press.position);

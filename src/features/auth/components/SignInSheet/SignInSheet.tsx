@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Notice, Sheet } from '@/shared/components';
+import { playSuccessHaptic } from '@/shared/haptics';
 import { useServices } from '@/shared/services';
 
 import { CodeStep } from './CodeStep';
@@ -15,6 +16,7 @@ export function SignInSheetHost(): ReactNode {
   if (!prompt) return null;
   const handleClose = (): void => store.setState({ prompt: null });
   const handleSignIn = (): void => {
+    playSuccessHaptic();
     handleClose();
     prompt.onSignIn?.();
   };
