@@ -8,6 +8,8 @@ import { formatAge, joinDetails } from '@/shared/format';
 import { useCurrentTime } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 
+import { FEED_LICENSES_BY_SOURCE_NAME } from '../dataLicenses.config';
+
 // Every overlay response carries its feed's status. This view, in the Atlantic, holds no areas.
 const EMPTY_VIEW = { bbox: '0,0,1,1', zoom: 0 };
 const FEEDS = [
@@ -37,13 +39,14 @@ function FeedRow({ title, path, params }: (typeof FEEDS)[number]): ReactNode {
     queryFn: async () =>
       (await api.get<{ feed: Schemas['FeedStatus'] }>(path, { params })).data.feed,
   });
+  const license = feed && FEED_LICENSES_BY_SOURCE_NAME[feed.sourceName];
   const refreshText = feed?.checkedAt
     ? `Refreshed ${formatAge(feed.checkedAt, nowMs)}`
     : 'Couldn’t check';
   return (
     <ListRow
       title={title}
-      subtitle={isPending ? 'Checking…' : joinDetails(feed?.sourceName, refreshText)}
+      subtitle={isPending ? 'Checking…' : joinDetails(feed?.sourceName, license, refreshText)}
     />
   );
 }

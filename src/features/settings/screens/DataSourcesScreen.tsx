@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useMapConfig } from '@/features/map';
 import { getApiClient, type Schemas } from '@/shared/api';
 import {
   ErrorState,
@@ -18,12 +17,12 @@ import { useOpenUrl } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 
 import { LiveFeedsSection } from '../components/LiveFeedsSection';
+import { MapSourcesSection } from '../components/MapSourcesSection';
 
 /** The datasets that the server has imported, by publisher, with license and last refresh. */
 export function DataSourcesScreen(): ReactNode {
   const api = getApiClient(useServices());
   const openUrl = useOpenUrl();
-  const mapCredit = useMapConfig().credit;
   const {
     data: sources,
     error,
@@ -70,13 +69,7 @@ export function DataSourcesScreen(): ReactNode {
         </Section>
       ))}
       <LiveFeedsSection />
-      {mapCredit ? (
-        <Section title="Map">
-          <ListGroup>
-            <ListRow title="Base map and terrain" subtitle={mapCredit} />
-          </ListGroup>
-        </Section>
-      ) : null}
+      <MapSourcesSection />
     </Screen>
   );
 }
