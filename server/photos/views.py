@@ -18,6 +18,7 @@ from photos.models import Photo
 from sync.record_views import RecordView
 
 VARIANTS = EncodedPhoto._fields
+NOT_FOUND_MESSAGE = "We couldn’t find that photo."
 
 
 class PhotoRecordView(RecordView):
@@ -57,10 +58,12 @@ class PhotoFileView(APIView):
         """Return a photo of a visible review, or one of the caller's own."""
         is_readable = Q(review__is_hidden=False) | Q(user_id=request.user.pk)
         photo = Photo.objects.filter(is_readable, id=photo_id).first()
-        file = getattr(photo, variant) if photo and variant in VARIANTS else None
+        if photo is None or variant not in VARIANTS:
+            raise NotFound(NOT_FOUND_MESSAGE)
+        file = getattr(photo, variant)
         # A phone retries a 5xx before it downloads its other photos, but skips a 404.
-        if file is None or not file.storage.exists(file.name):
-            raise NotFound("We couldn’t find that photo.")
+        if not file.storage.exists(file.name):
+            raise NotFound(NOT_FOUND_MESSAGE)
         cache_control = "private, max-age=86400" if photo.review_id else "no-store"
         return FileResponse(
             file.open(),
