@@ -138,6 +138,6 @@ export function ActiveSharePage({
 }
 
 const styles = StyleSheet.create({
-  mainButton: { flexGrow: 1 },
+  mainButton: { flex: 1 },
   summary: { gap: spacing.md, padding: spacing.md },
 });

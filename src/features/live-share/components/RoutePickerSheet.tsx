@@ -48,6 +48,7 @@ function RoutePicker({ onChoose }: RoutePickerProps): ReactNode {
     <>
       <TextField
         label="Trail name"
+        placeholder="Search all trails"
         value={queryText}
         maxLength={100}
         autoCorrect={false}
