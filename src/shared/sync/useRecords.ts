@@ -10,7 +10,7 @@ import type { LocalRecord, OutboxEntry, RecordKind } from './types';
 
 const MAX_LISTED_ENTRY_COUNT = 50;
 
-export interface OutboxSummary {
+interface OutboxSummary {
   entryCount: number;
   rejectedCount: number;
   /** The first entries, rejected ones first. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { scopeToServices } from '@/shared/services';
 
-export interface SignInPrompt {
+interface SignInPrompt {
   title: string;
   /** The address of a session that has just expired. */
   expiredEmail?: string;

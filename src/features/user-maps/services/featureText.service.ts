@@ -27,7 +27,7 @@ const AREA_UNITS = {
 } as const;
 
 /** "5,400 sq ft", "12.4 acres", "3.1 sq mi" */
-export function formatSurfaceArea(areaM2: number, unitSystem: UnitSystem): string {
+function formatSurfaceArea(areaM2: number, unitSystem: UnitSystem): string {
   const units = AREA_UNITS[unitSystem];
   const [symbol, unitM2] = [...units].findLast(([, sizeM2]) => areaM2 >= sizeM2) ?? units[0];
   const value = areaM2 / unitM2;
