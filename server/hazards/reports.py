@@ -109,8 +109,14 @@ def locate_on_route(geometry: GEOSGeometry, hazard: Hazard) -> float | None:
     coordinates, line_indexes = shapely.get_coordinates(lines, return_index=True)
     is_step = np.diff(line_indexes) == 0
     starts, ends = coordinates[:-1][is_step], coordinates[1:][is_step]
-    steps = np.asarray(shapely.linestrings(np.stack([starts, ends], axis=1)))
     area = convert_to_shapely(hazard.geometry)
+    # A long trail has 200,000 steps, so only those within the area's bounds become geometries.
+    is_near = (
+        (np.maximum(starts, ends) >= area.bounds[:2])
+        & (np.minimum(starts, ends) <= area.bounds[2:])
+    ).all(axis=1)
+    steps = np.full(len(starts), None)
+    steps[is_near] = shapely.linestrings(np.stack([starts, ends], axis=1)[is_near])
     shapely.prepare(area)
     crossing_indexes = np.flatnonzero(shapely.intersects(area, steps))
     if len(crossing_indexes) == 0:
@@ -120,5 +126,5 @@ def locate_on_route(geometry: GEOSGeometry, hazard: Hazard) -> float | None:
     fraction = np.min(
         shapely.line_locate_point(steps[index], crossings, normalized=True), initial=1
     )
-    _, _, step_lengths_m = WGS84_ELLIPSOID.inv(*starts.T, *ends.T)
+    _, _, step_lengths_m = WGS84_ELLIPSOID.inv(*starts[: index + 1].T, *ends[: index + 1].T)
     return float(step_lengths_m[:index].sum() + np.nan_to_num(fraction) * step_lengths_m[index])

@@ -8,7 +8,7 @@ from django.db.models import Count, Q, QuerySet
 from django.http import HttpRequest
 from django.utils.html import format_html_join
 
-from reviews.models import Review
+from reviews.models import Review, ReviewBlock
 from sync.models import log_changes
 
 
@@ -67,3 +67,6 @@ def moderate_review(review: Review, *, is_hidden: bool) -> None:
     log_changes(review.user_id, Review.record_kind, [review.record_id])
     Review.objects.filter(id=review.id).update(is_hidden=is_hidden)
     review.reports.update(is_resolved=True)
+    ReviewBlock.objects.filter(user=review.user, place=review.place).delete()
+    if is_hidden:
+        ReviewBlock.objects.create(user=review.user, place=review.place)

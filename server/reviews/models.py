@@ -1,3 +1,4 @@
+from django.conf import settings
 from django.db import models
 
 from places.models import Place
@@ -28,6 +29,16 @@ class Review(SyncedModel):
 
     def get_author_name(self) -> str:
         return self.user.get_display_name() or "Tarnway hiker"
+
+
+class ReviewBlock(models.Model):
+    """Outlives a hidden review, so that one posted in its place is hidden too."""
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
+    place = models.ForeignKey(Place, models.CASCADE, related_name="+")
+
+    def __str__(self) -> str:
+        return f"{self.user_id}/{self.place_id}"
 
 
 class ReviewReport(SyncedModel):

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from photos.serializers import PublicPhotoSerializer
-from reviews.models import RATINGS, Review, ReviewReport
+from reviews.models import RATINGS, Review, ReviewBlock, ReviewReport
 from sync.fields import EventTimeField, validate_place_id
 
 
@@ -19,6 +19,12 @@ class ReviewSerializer(serializers.ModelSerializer[Review]):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         return {**attrs, "place_id": validate_place_id(self.context["record_id"])}
+
+    def create(self, validated_data: dict[str, Any]) -> Review:
+        blocks = ReviewBlock.objects.filter(
+            user=validated_data["user"], place_id=validated_data["place_id"]
+        )
+        return super().create({**validated_data, "is_hidden": blocks.exists()})
 
 
 class ReviewReportSerializer(serializers.ModelSerializer[ReviewReport]):

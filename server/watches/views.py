@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.conf import settings
+from django.db import transaction
 from django.db.models import Case, Exists, Max, OuterRef, Value, When
 from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
@@ -18,6 +19,7 @@ from accounts.views import PrivateAPIView
 from common.serializers import validate_input
 from common.views import PublicAPIView
 from places.models import Campground
+from sync.models import lock_account
 from watches import serializers
 from watches.alert_emails import format_headline
 from watches.models import VacancyAlert, Watch, WatchStatus
@@ -111,6 +113,10 @@ def stop_watch(request: HttpRequest, watch_id: UUID) -> HttpResponse:
     """GET only asks, because mail scanners open every link."""
     watch = Watch.objects.select_related("campground__place").filter(id=watch_id).first()
     if watch and request.method == "POST":
-        watch.delete()
+        with transaction.atomic():
+            # The lock keeps a poll from adding an alert that the deletion would not cascade to.
+            lock_account(watch.user_id)
+            for locked_watch in Watch.objects.select_for_update().filter(id=watch_id):
+                locked_watch.delete()
         watch = None
     return render_link_page(request, "watches/stop_page.html", {"watch": watch})

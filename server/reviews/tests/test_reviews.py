@@ -108,3 +108,12 @@ def test_hidden_review_is_visible_to_author_only(review, owner, moderator, api_c
 
     assert api_client.get(LIST_PATH).json()["results"] == []
     assert owner.pull_records("review")["ridge"]["isHidden"]
+
+
+def test_hidden_review_stays_hidden_when_deleted_and_reposted(review, owner, moderator):
+    moderator.post(ADMIN_PATH, {"action": "hide_reviews", "_selected_action": review.id})
+    review.delete()
+
+    post_review(owner)
+
+    assert Review.objects.get().is_hidden

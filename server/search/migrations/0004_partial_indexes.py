@@ -5,71 +5,90 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('places', '0002_campsites_parks_and_waypoints'),
-        ('search', '0003_removedsummary'),
+        ("places", "0002_campsites_parks_and_waypoints"),
+        ("search", "0003_removedsummary"),
     ]
 
     operations = [
         migrations.RemoveIndex(
-            model_name='placesummary',
-            name='summary_kind',
+            model_name="placesummary",
+            name="summary_kind",
         ),
         migrations.RemoveIndex(
-            model_name='placesummary',
-            name='summary_point_trail',
+            model_name="placesummary",
+            name="summary_point_trail",
         ),
         migrations.RemoveIndex(
-            model_name='placesummary',
-            name='summary_point_campground',
+            model_name="placesummary",
+            name="summary_point_campground",
         ),
         migrations.RemoveIndex(
-            model_name='placesummary',
-            name='summary_point_park',
+            model_name="placesummary",
+            name="summary_point_park",
         ),
         migrations.RemoveIndex(
-            model_name='placesummary',
-            name='summary_point_longtrail',
+            model_name="placesummary",
+            name="summary_point_longtrail",
         ),
         migrations.RemoveIndex(
-            model_name='placesummary',
-            name='summary_pin_z5',
+            model_name="placesummary",
+            name="summary_pin_z5",
         ),
         migrations.RemoveIndex(
-            model_name='placesummary',
-            name='summary_pin_z8',
+            model_name="placesummary",
+            name="summary_pin_z8",
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=models.Index(condition=models.Q(('kind', 'trail'), _negated=True), fields=['kind'], name='summary_rare_kind'),
+            model_name="placesummary",
+            index=models.Index(
+                condition=models.Q(("kind", "trail"), _negated=True),
+                fields=["kind"],
+                name="summary_rare_kind",
+            ),
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=models.Index(fields=['difficulty', 'dogs_allowed'], name='summary_difficulty'),
+            model_name="placesummary",
+            index=models.Index(fields=["difficulty", "dogs_allowed"], name="summary_difficulty"),
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=django.contrib.postgres.indexes.GistIndex(models.F('point'), condition=models.Q(('kind', 'trail')), name='summary_point_trail'),
+            model_name="placesummary",
+            index=django.contrib.postgres.indexes.GistIndex(
+                models.F("point"), condition=models.Q(("kind", "trail")), name="summary_point_trail"
+            ),
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=django.contrib.postgres.indexes.GistIndex(models.F('point'), condition=models.Q(('kind', 'campground')), name='summary_point_campground'),
+            model_name="placesummary",
+            index=django.contrib.postgres.indexes.GistIndex(
+                models.F("point"),
+                condition=models.Q(("kind", "campground")),
+                name="summary_point_campground",
+            ),
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=django.contrib.postgres.indexes.GistIndex(models.F('point'), condition=models.Q(('kind', 'park')), name='summary_point_park'),
+            model_name="placesummary",
+            index=django.contrib.postgres.indexes.GistIndex(
+                models.F("point"), condition=models.Q(("kind", "park")), name="summary_point_park"
+            ),
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=django.contrib.postgres.indexes.GistIndex(models.F('point'), condition=models.Q(('kind', 'longtrail')), name='summary_point_longtrail'),
+            model_name="placesummary",
+            index=django.contrib.postgres.indexes.GistIndex(
+                models.F("point"),
+                condition=models.Q(("kind", "longtrail")),
+                name="summary_point_longtrail",
+            ),
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=django.contrib.postgres.indexes.GistIndex(models.F('pin'), condition=models.Q(('pin_min_zoom__lte', 5)), name='summary_pin_z5'),
+            model_name="placesummary",
+            index=django.contrib.postgres.indexes.GistIndex(
+                models.F("pin"), condition=models.Q(("pin_min_zoom__lte", 5)), name="summary_pin_z5"
+            ),
         ),
         migrations.AddIndex(
-            model_name='placesummary',
-            index=django.contrib.postgres.indexes.GistIndex(models.F('pin'), condition=models.Q(('pin_min_zoom__lte', 8)), name='summary_pin_z8'),
+            model_name="placesummary",
+            index=django.contrib.postgres.indexes.GistIndex(
+                models.F("pin"), condition=models.Q(("pin_min_zoom__lte", 8)), name="summary_pin_z8"
+            ),
         ),
     ]

@@ -9,7 +9,12 @@ export { usePlace } from './hooks/usePlace';
 export { usePlaceCount, usePlaceSearch } from './hooks/usePlaceSearch';
 export * from './places.config';
 export { countActiveFilters, toggleOption } from './services/filters.service';
-export { getPlaceQueryKey, loadPlace, loadPlaceDocument } from './services/place.service';
+export {
+  fetchPlaceDocument,
+  getPlaceQueryKey,
+  loadPlace,
+  loadPlaceDocument,
+} from './services/place.service';
 export { readPlaceDocument, writePlaceDocuments } from './services/placeDocument.repository';
 export { summarizePlace } from './services/placeSummary.service';
 export {

@@ -1,8 +1,8 @@
 import { createTestServices } from '@test/createTestServices';
 
-import { startConnectionMonitor } from '../network/connectionStore';
 import { getApiClient } from './apiClient';
 import { loadWithLocalFallback } from './localFallback';
+import { startConnectionMonitor } from '../network/connectionStore';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

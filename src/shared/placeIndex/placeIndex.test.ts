@@ -2,11 +2,11 @@ import { generateIndexEntries } from '@test/generatedIndexEntries';
 import { openNodeSqliteConnection } from '@test/nodeSqliteConnection';
 
 import { createDatabase, type Database } from '../database';
-import { measureDistanceM } from '../geo/measurement';
 import type { IndexQuery } from './conditions';
 import { countIndexMatches, searchPlaceIndex } from './indexSearch.service';
 import { type IndexChanges, type IndexEntry, syncPlaceIndex } from './indexSync.service';
 import { PLACE_INDEX_MIGRATIONS } from './schema';
+import { measureDistanceM } from '../geo/measurement';
 
 const entries = generateIndexEntries(3000);
 const firstEntry = entries[0]!;

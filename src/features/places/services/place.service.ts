@@ -33,25 +33,36 @@ export function getPlaceQueryKey(
   return [QUERY_KEY_PREFIXES[name], placeId];
 }
 
-/** Loads a document of a place from the server and stores it, or falls back to the stored copy. */
-export function loadPlaceDocument<Name extends keyof typeof DOCUMENT_SUBPATHS>(
+/** Fetches a document of a place from the server, and keeps it for offline use. */
+export async function fetchPlaceDocument<Name extends keyof typeof DOCUMENT_SUBPATHS>(
   services: Services,
   placeId: string,
   name: Name,
 ): Promise<PlaceDocuments[Name]> {
   const { database } = services;
-  const fetchDocument = async (): Promise<PlaceDocuments[Name]> => {
-    const { data } = await getApiClient(services).get<PlaceDocuments[Name]>(
-      `/places/${encodeURIComponent(placeId)}/${DOCUMENT_SUBPATHS[name]}`,
-    );
-    await writePlaceDocuments(database, placeId, { [name]: data }).catch(ignoreStorageError);
-    // A slow response arrives after the screen has been given the stored copy.
-    getQueryClient(services).setQueryData(getPlaceQueryKey(placeId, name), data);
-    return data;
-  };
-  markPlaceViewed(database, placeId).catch(ignoreStorageError);
-  return loadWithLocalFallback(services, fetchDocument, () =>
-    readPlaceDocument(database, placeId, name),
+  const { data } = await getApiClient(services).get<PlaceDocuments[Name]>(
+    `/places/${encodeURIComponent(placeId)}/${DOCUMENT_SUBPATHS[name]}`,
+  );
+  await markPlaceViewed(database, placeId).catch(ignoreStorageError);
+  await writePlaceDocuments(database, placeId, { [name]: data }).catch(ignoreStorageError);
+  // A slow response arrives after the screen has been given the stored copy.
+  getQueryClient(services).setQueryData(getPlaceQueryKey(placeId, name), data);
+  return data;
+}
+
+/** Like `fetchPlaceDocument`, but falls back to the stored copy. */
+export function loadPlaceDocument<Name extends keyof typeof DOCUMENT_SUBPATHS>(
+  services: Services,
+  placeId: string,
+  name: Name,
+): Promise<PlaceDocuments[Name]> {
+  return loadWithLocalFallback(
+    services,
+    () => fetchPlaceDocument(services, placeId, name),
+    async () => {
+      await markPlaceViewed(services.database, placeId).catch(ignoreStorageError);
+      return readPlaceDocument(services.database, placeId, name);
+    },
   );
 }
 
