@@ -9,7 +9,6 @@ export { useRequestLocation } from './hooks/useRequestLocation';
 export { installBundledMap } from './services/bundledMap.service';
 export { computeMetersPerPixel, unprojectPixel } from './services/camera.service';
 export {
-  buildDotOverlay,
   buildRingOverlay,
   buildRouteOverlay,
   createPointFeature,

@@ -9,7 +9,7 @@ import {
   useServices,
 } from '../services';
 
-export const getConnectionStore = scopeToServices(() =>
+const getConnectionStore = scopeToServices(() =>
   createStore<{ connectionType: ConnectionType }>(() => ({ connectionType: 'none' })),
 );
 
