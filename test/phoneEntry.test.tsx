@@ -41,6 +41,7 @@ jest.mock('expo-sqlite', () => ({
     return { execAsync: connection.executeScript, getAllAsync: connection.execute };
   },
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-zip-archive', () => ({}));
 jest.mock('@maplibre/maplibre-react-native', () => {

@@ -13,7 +13,7 @@ prepareDatabase(stack);
 runCommand(stack, 'npm run --silent build:assets');
 runCommand(
   stack,
-  `concurrently --kill-others-on-fail "python -m dev.seed prepare && python -m dev.seed load" "expo export dev/preview --output-dir '${previewDirectory}'"`,
+  `concurrently --kill-others-on-fail "python -m dev.seed prepare && python -m dev.seed load" "expo export --output-dir '${previewDirectory}' dev/preview"`,
 );
 runCommand(stack, 'python server/manage.py collectstatic --no-input --verbosity 0');
 writePreviewFiles(stack, previewDirectory);
