@@ -21,7 +21,7 @@ test("a park's page shows its alerts and leads to a campground", async ({ app, p
   await app.openPlace('Larkspur Basin Park', 'Parks');
   await expect(app.getText('Bears are active near the lakes')).toBeVisible();
 
-  await app.getButton(/Lakeshore Campground/).click();
+  await app.getButton(/^Lakeshore Campground/).click();
 
   await expect(page.getByRole('heading', { name: 'Lakeshore Campground' })).toBeVisible();
 });

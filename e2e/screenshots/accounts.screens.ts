@@ -1,10 +1,7 @@
 import { createEmailAddress } from '../support/AccountDriver';
 import { expect, test } from '../support/accountFixtures';
+import { SHOWCASE } from '../support/showcase';
 
-const PLACE_NAMES = {
-  real: ['Half Dome', 'Upper Pines Campground', 'Yosemite National Park'],
-  demo: ['Mount Larkspur', 'Larkspur Meadow Campground', 'Heron Lake'],
-} as const;
 const REVIEWS = [
   [
     'Maya R.',
@@ -44,7 +41,8 @@ test('signed out and sign-in', async ({ app, account, page, saveScreenshot }) =>
 
 test('Saved and More', async ({ app, account, page, stack, saveScreenshot }) => {
   const session = await account.createSession();
-  for (const name of [...PLACE_NAMES[stack.dataset]].reverse())
+  const { hike, campground, longTrail } = SHOWCASE[stack.dataset];
+  for (const name of [longTrail, campground, hike])
     await account.writeRecord(session, 'PUT', `bookmarks/${await account.findPlaceId(name)}`);
   await account.launchSignedIn('/saved', session);
   await app.getText('Synced just now').waitFor();
@@ -76,7 +74,7 @@ test('Saved and More', async ({ app, account, page, stack, saveScreenshot }) => 
 });
 
 test('reviews', async ({ app, account, page, stack, saveScreenshot }) => {
-  const [trailName, campgroundName] = PLACE_NAMES[stack.dataset];
+  const { hike: trailName, campground: campgroundName } = SHOWCASE[stack.dataset];
   const placeId = await account.findPlaceId(trailName);
   const pictures = [
     await account.loadPicture(trailName),
@@ -154,7 +152,7 @@ test('My maps', async ({ app, account, map, page, stack, saveScreenshot }) => {
   await expect(app.getButton('Save')).toBeInViewport();
   await page.getByLabel('Name', { exact: true }).fill('Cold spring');
   await page.getByLabel('Note').fill('Running well in late August. Filter first.');
-  await account.addPhoto(await account.loadPicture(PLACE_NAMES[stack.dataset][1]));
+  await account.addPhoto(await account.loadPicture(SHOWCASE[stack.dataset].campground));
   await app.getButton('Remove photo 1').waitFor();
   await saveScreenshot('my-map-details');
   await app.getButton('Save').click();

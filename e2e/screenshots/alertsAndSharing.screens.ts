@@ -1,9 +1,5 @@
 import { expect, test } from '../support/accountFixtures';
-
-const PLACE_NAMES = {
-  real: { trail: 'Half Dome', campground: 'Upper Pines Campground' },
-  demo: { trail: 'Mount Larkspur', campground: 'Larkspur Meadow Campground' },
-};
+import { SHOWCASE } from '../support/showcase';
 
 // saveScreenshot reads this on emails and web pages too.
 test.beforeEach(({ page }) => page.addInitScript(() => (window.previewMaps = new Set())));
@@ -20,7 +16,7 @@ test('cancellation alerts', async ({
   runManagementCommand('poll_watches');
   await account.launchSignedIn('/alerts');
   await saveScreenshot('alerts-empty');
-  await app.launch(`/places/${await account.findPlaceId(PLACE_NAMES[stack.dataset].campground)}`);
+  await app.launch(`/places/${await account.findPlaceId(SHOWCASE[stack.dataset].campground)}`);
   await app.getButton(/^Full /).waitFor();
   await saveScreenshot('campground-full');
   await app.getButton(/^Full /).click();
@@ -51,7 +47,7 @@ test('cancellation alerts', async ({
 });
 
 test('Follow my hike', async ({ app, account, page, stack, saveScreenshot }) => {
-  const { trail } = PLACE_NAMES[stack.dataset];
+  const { hike: trail } = SHOWCASE[stack.dataset];
   const session = await account.createSession();
   await account.writeRecord(session, 'PUT', `bookmarks/${await account.findPlaceId(trail)}`);
   await account.launchSignedIn('/follow-my-hike', session);
@@ -95,7 +91,7 @@ test('follower page', async ({
 }) => {
   const computePastTime = (minutesAgo: number) => new Date(Date.now() - minutesAgo * 60_000);
   const session = await account.createSession();
-  const title = PLACE_NAMES[stack.dataset].trail;
+  const title = SHOWCASE[stack.dataset].hike;
   const placeId = await account.findPlaceId(title);
   const { geometry } = await (await account.fetchAs(session, `/api/v1/places/${placeId}/`)).json();
   const positions: number[][] = geometry.coordinates;

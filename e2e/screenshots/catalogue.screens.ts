@@ -1,24 +1,10 @@
 import { test } from '../support/fixtures';
-
-const PLACE_NAMES = {
-  real: {
-    campground: 'Upper Pines Campground',
-    dispersed: 'Hells Half Acre Saddle',
-    park: 'Yosemite National Park',
-    longTrail: 'John Muir Trail',
-  },
-  demo: {
-    campground: 'Larkspur Meadow Campground',
-    dispersed: 'Sage Creek Bench',
-    park: 'Larkspur Basin Park',
-    longTrail: 'Larkspur Highline Trail',
-  },
-};
+import { SHOWCASE } from '../support/showcase';
 
 test.beforeEach(({ app }) => app.launch('/search'));
 
 test('campground and campsite', async ({ app, page, stack, saveScreenshot }) => {
-  await app.openPlace(PLACE_NAMES[stack.dataset].campground, 'Campgrounds');
+  await app.openPlace(SHOWCASE[stack.dataset].campground, 'Campgrounds');
   await saveScreenshot('campground');
   await app.scrollToHeading('Before you go');
   await saveScreenshot('campground-facts');
@@ -38,19 +24,19 @@ test('campground and campsite', async ({ app, page, stack, saveScreenshot }) => 
 });
 
 test('dispersed site', async ({ app, stack, saveScreenshot }) => {
-  await app.openPlace(PLACE_NAMES[stack.dataset].dispersed, 'Campgrounds');
+  await app.openPlace(SHOWCASE[stack.dataset].dispersedCampground, 'Campgrounds');
   await saveScreenshot('campground-dispersed');
 });
 
 test('park', async ({ app, page, stack, saveScreenshot }) => {
-  await app.openPlace(PLACE_NAMES[stack.dataset].park, 'Parks');
+  await app.openPlace(SHOWCASE[stack.dataset].park, 'Parks');
   await saveScreenshot('park');
   await app.scrollToHeading('Campgrounds nearby');
   await saveScreenshot('park-facts');
 });
 
 test('long trail', async ({ app, page, stack, saveScreenshot }) => {
-  await app.openPlace(PLACE_NAMES[stack.dataset].longTrail, 'Long trails');
+  await app.openPlace(SHOWCASE[stack.dataset].longTrail, 'Long trails');
   await saveScreenshot('long-trail');
   await app.scrollToHeading('Along the trail');
   await saveScreenshot('long-trail-waypoints');

@@ -37,7 +37,7 @@ export function PhotoStrip({ photos, thumbnailSize = 104, onRemove }: PhotoStrip
               <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
                 <Icon name="image-outline" size={28} color="textSecondary" />
               </View>
-              <Image alt="" source={thumbnailUri} style={StyleSheet.absoluteFill} />
+              <Image accessibilityLabel="" source={thumbnailUri} style={StyleSheet.absoluteFill} />
               {syncState && <SyncBadge record={syncState} />}
             </Touchable>
             {onRemove && (

@@ -131,7 +131,7 @@ function ZoomablePhoto({ photo, size }: { photo: DisplayedPhoto; size: Size }): 
     <GestureDetector gesture={pinch} touchAction="pan-x">
       <Animated.View style={[size, zoomStyle]}>
         <Image
-          alt={photo.caption ?? 'Photo'}
+          accessibilityLabel={photo.caption ?? 'Photo'}
           source={photo.uri}
           contentFit="contain"
           onError={() => setHasFailed(true)}

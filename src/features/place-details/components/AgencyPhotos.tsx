@@ -52,7 +52,7 @@ export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
               style={styles.figure}
             >
               <Image
-                alt={photo.title || 'Photo'}
+                accessibilityLabel={photo.title || 'Photo'}
                 source={photo.url}
                 onError={() => setFailedUrls((urls) => [...urls, photo.url])}
                 style={styles.photo}

@@ -57,7 +57,7 @@ function PictureLayers({
     <View style={[styles.frame, { backgroundColor }, style]}>
       {relief.hasFailed && <Landscape subject={KIND_DISPLAY[kind].subject} variant={variant} />}
       <Image
-        alt=""
+        accessibilityLabel=""
         source={relief.source}
         // A downloaded place's card shows its hero, whose subject is above its middle.
         contentPosition={layout === 'card' ? { top: '28%', left: '50%' } : 'center'}
@@ -79,7 +79,7 @@ function PictureLayers({
       )}
       {showsPhoto && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={photoUrl}
           transition={FADE_DURATION_MS}
           onLoad={() => setHasPhoto(true)}
