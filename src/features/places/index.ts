@@ -10,7 +10,7 @@ export { usePlaceCount, usePlaceSearch } from './hooks/usePlaceSearch';
 export * from './places.config';
 export { countActiveFilters, toggleOption } from './services/filters.service';
 export {
-  fetchPlaceDocument,
+  downloadPlacePage,
   getPlaceQueryKey,
   loadPlace,
   loadPlaceDocument,

@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 
-import { fetchPlaceDocument } from '@/features/places';
+import { downloadPlacePage } from '@/features/places';
 import { readJsonValue, writeJsonValue } from '@/shared/database';
 import { canTransferLargeData } from '@/shared/network/connectionStore';
 import type { Services, Unsubscribe } from '@/shared/services';
@@ -18,7 +18,7 @@ async function downloadBookmarkedPlaces(services: Services): Promise<void> {
     (await readJsonValue<Record<string, string>>(database, STORAGE_KEY)) ?? {};
   for (const { id, updatedAt } of bookmarks.filter(({ isPending }) => !isPending)) {
     if (versionsByPlaceId[id] === updatedAt || !canTransferLargeData(services)) continue;
-    await fetchPlaceDocument(services, id, 'page').catch((error: unknown) => {
+    await downloadPlacePage(services, id).catch((error: unknown) => {
       if (!isAxiosError(error) || error.response?.status !== 404) throw error;
     });
     versionsByPlaceId[id] = updatedAt;

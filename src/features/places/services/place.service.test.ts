@@ -32,3 +32,12 @@ it.each([
 
   expect(queryClient.getQueryData(queryKey)).toMatchObject({ name: expectedName });
 });
+
+it('returns a fetched page while another transaction holds the database', async () => {
+  const services = createTestServices();
+  await startConnectionMonitor(services);
+  services.api.onGet().reply(200, buildPlace({ name: 'Current' }));
+  void services.database.runTransaction(() => new Promise(() => undefined));
+
+  expect(await loadPlace(services, 'ridge')).toMatchObject({ name: 'Current' });
+});

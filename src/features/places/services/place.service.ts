@@ -15,6 +15,9 @@ export type PictureLayout = 'card' | 'hero' | 'square';
 
 const DOCUMENT_SUBPATHS = { page: '', hazards: 'hazards/', forecast: 'forecast/' };
 const QUERY_KEY_PREFIXES = { page: 'place', hazards: 'placeHazards', forecast: 'placeForecast' };
+
+type DocumentName = keyof typeof DOCUMENT_SUBPATHS;
+
 // On a full disk the document can still be shown; it is only not kept for offline use.
 const ignoreStorageError = (): void => undefined;
 
@@ -26,39 +29,54 @@ export function getPictureUrl(
   return `${serverUrl}/map/pictures/${placeId}/${layout}.webp`;
 }
 
-export function getPlaceQueryKey(
-  placeId: string | undefined,
-  name: keyof typeof QUERY_KEY_PREFIXES,
-): QueryKey {
+export function getPlaceQueryKey(placeId: string | undefined, name: DocumentName): QueryKey {
   return [QUERY_KEY_PREFIXES[name], placeId];
 }
 
-/** Fetches a document of a place from the server, and keeps it for offline use. */
-export async function fetchPlaceDocument<Name extends keyof typeof DOCUMENT_SUBPATHS>(
+async function requestPlaceDocument<Name extends DocumentName>(
   services: Services,
   placeId: string,
   name: Name,
 ): Promise<PlaceDocuments[Name]> {
-  const { database } = services;
   const { data } = await getApiClient(services).get<PlaceDocuments[Name]>(
     `/places/${encodeURIComponent(placeId)}/${DOCUMENT_SUBPATHS[name]}`,
   );
-  await markPlaceViewed(database, placeId).catch(ignoreStorageError);
-  await writePlaceDocuments(database, placeId, { [name]: data }).catch(ignoreStorageError);
-  // A slow response arrives after the screen has been given the stored copy.
-  getQueryClient(services).setQueryData(getPlaceQueryKey(placeId, name), data);
   return data;
 }
 
-/** Like `fetchPlaceDocument`, but falls back to the stored copy. */
-export function loadPlaceDocument<Name extends keyof typeof DOCUMENT_SUBPATHS>(
+async function storePlaceDocument<Name extends DocumentName>(
+  services: Services,
+  placeId: string,
+  name: Name,
+  document: PlaceDocuments[Name],
+): Promise<void> {
+  const { database } = services;
+  await markPlaceViewed(database, placeId).catch(ignoreStorageError);
+  await writePlaceDocuments(database, placeId, { [name]: document }).catch(ignoreStorageError);
+  // A slow response arrives after the screen has been given the stored copy.
+  getQueryClient(services).setQueryData(getPlaceQueryKey(placeId, name), document);
+}
+
+/** Fetches a place's page, and resolves once it is stored for offline use. */
+export async function downloadPlacePage(services: Services, placeId: string): Promise<void> {
+  const page = await requestPlaceDocument(services, placeId, 'page');
+  await storePlaceDocument(services, placeId, 'page', page);
+}
+
+/** Fetches a document of a place and keeps it for offline use, or falls back to the stored copy. */
+export function loadPlaceDocument<Name extends DocumentName>(
   services: Services,
   placeId: string,
   name: Name,
 ): Promise<PlaceDocuments[Name]> {
   return loadWithLocalFallback(
     services,
-    () => fetchPlaceDocument(services, placeId, name),
+    async () => {
+      const document = await requestPlaceDocument(services, placeId, name);
+      // Not awaited: the write can queue behind a download or a search index update.
+      void storePlaceDocument(services, placeId, name, document);
+      return document;
+    },
     async () => {
       await markPlaceViewed(services.database, placeId).catch(ignoreStorageError);
       return readPlaceDocument(services.database, placeId, name);
