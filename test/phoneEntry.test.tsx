@@ -42,6 +42,7 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-zip-archive', () => ({}));
 jest.mock('@maplibre/maplibre-react-native', () => {
