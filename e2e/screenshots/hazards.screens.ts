@@ -1,3 +1,5 @@
+import type { LonLat } from '@/shared/geo/coordinates';
+
 import { expect, test } from '../support/fixtures';
 import { SHOWCASE } from '../support/showcase';
 
@@ -16,7 +18,9 @@ test('overlays', async ({ app, map, page, stack, saveScreenshot }) => {
   await expect.poll(() => map.listFeatures('wildfire-areas-dots')).not.toEqual([]);
   await saveScreenshot('map-hazards');
 
-  await map.tapPosition(stack.dataset === 'real' ? [-114.2, 35.9] : [-109.535, 43.015]);
+  const hazardPosition: LonLat = stack.dataset === 'real' ? [-114.2, 35.9] : [-109.535, 43.015];
+  await map.jumpTo(hazardPosition, 12);
+  await map.tapPosition(hazardPosition);
   await page.getByRole('link', { name: 'Agency website' }).first().waitFor();
   await saveScreenshot('map-hazard-details');
 });

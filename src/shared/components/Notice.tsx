@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 interface NoticeProps {
   icon: IconName;
   title: string;
+  maxTitleLineCount?: number;
   message?: string;
   tone?: Tone;
   onPress?: () => void;
@@ -19,6 +20,7 @@ interface NoticeProps {
 export function Notice({
   icon,
   title,
+  maxTitleLineCount,
   message,
   tone = 'secondary',
   onPress,
@@ -29,7 +31,7 @@ export function Notice({
     <>
       <Icon name={icon} color={tone} />
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={tone}>
+        <Text variant="bodyStrong" color={tone} numberOfLines={maxTitleLineCount}>
           {title}
         </Text>
         {message ? (

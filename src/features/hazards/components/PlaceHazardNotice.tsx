@@ -63,6 +63,7 @@ function HazardLine({
         icon={icon}
         tone={tone}
         title={describeFinding(finding, units)}
+        maxTitleLineCount={3}
         message={message}
         onPress={onPress}
       />

@@ -9,7 +9,16 @@ import type { MapOverlay } from '@/shared/services';
 
 import { AREA_COLORS } from '../hazards.config';
 
-const RADAR_OPACITY = 0.55;
+// At trail zoom one radar cell fills the screen, so it fades to keep the contours readable.
+const radarOpacity: ExpressionSpecification = [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  7,
+  0.55,
+  11,
+  0.25,
+];
 const areaColor: ExpressionSpecification = [
   'match',
   ['get', 'kind'],
@@ -103,7 +112,7 @@ export function buildRadarFrameOverlay(
         id,
         type: 'raster',
         source: id,
-        paint: { 'raster-opacity': isVisible ? RADAR_OPACITY : 0 },
+        paint: { 'raster-opacity': isVisible ? radarOpacity : 0 },
       },
     ],
   };

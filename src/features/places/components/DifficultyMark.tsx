@@ -30,7 +30,9 @@ export function DifficultyMark({ difficulty }: { difficulty: Difficulty }): Reac
   return (
     <View style={styles.mark}>
       <DifficultyShape difficulty={difficulty} />
-      <Text variant="label">{DIFFICULTY_LABELS[difficulty]}</Text>
+      <Text variant="label" maxFontSizeMultiplier={1.5}>
+        {DIFFICULTY_LABELS[difficulty]}
+      </Text>
     </View>
   );
 }
