@@ -15,6 +15,7 @@ test('cancellation alerts', async ({
 }) => {
   runManagementCommand('poll_watches');
   await account.launchSignedIn('/alerts');
+  await app.getText('No alerts yet').waitFor();
   await saveScreenshot('alerts-empty');
   await app.launch(`/places/${await account.findPlaceId(SHOWCASE[stack.dataset].campground)}`);
   await app.getButton(/^Full /).waitFor();

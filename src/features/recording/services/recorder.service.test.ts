@@ -93,6 +93,16 @@ describe('addFixes', () => {
     ]);
   });
 
+  it("stores every fix when the phone's clock is an hour slow", async () => {
+    const services = await startRecording();
+    for (const fix of FIXES) {
+      setTime(fix.timestampMs);
+      await getRecorder(services).addFixes([{ ...fix, timestampMs: fix.timestampMs + HOUR_MS }]);
+    }
+
+    expect(await readFixPage(services.database, 0)).toHaveLength(FIXES.length);
+  });
+
   it('stores the part of a late batch that precedes the pause', async () => {
     const services = await startRecording();
     setTime(FIXES[9]!.timestampMs);

@@ -23,6 +23,7 @@ import {
   writeRecording,
 } from './recording.repository';
 import {
+  alignBatchToClock,
   closeInterval,
   createRecording,
   isRecording,
@@ -135,7 +136,8 @@ class Recorder {
   }
 
   /** Handles a batch from the location task. Batches may arrive late, twice or out of order. */
-  addFixes(batch: LocationFix[]): Promise<void> {
+  addFixes(deliveredBatch: LocationFix[]): Promise<void> {
+    const batch = alignBatchToClock(deliveredBatch, Date.now());
     return this.runOperation(async () => {
       // When the system restarts the task by itself, recording continues after the gap.
       const restartMs = batch

@@ -72,6 +72,17 @@ export function computeRecordingStats(recording: Recording, segments: TrackSegme
   return { ...computeTrackStats(segments), durationS: computeElapsedS(recording, Date.now()) };
 }
 
+/**
+ * Android can time fixes by satellite. A batch that is entirely in the future means that the
+ * phone's clock is slow, so the batch is shifted to end at `nowMs`.
+ */
+export function alignBatchToClock(batch: LocationFix[], nowMs: number): LocationFix[] {
+  const leadTimesMs = batch.map(({ timestampMs }) => timestampMs - nowMs);
+  if (leadTimesMs.some((leadTimeMs) => leadTimeMs <= MAX_CLOCK_SKEW_MS)) return batch;
+  const skewMs = Math.max(...leadTimesMs);
+  return batch.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - skewMs }));
+}
+
 /** Returns null for a fix that is inaccurate, at 0,0, or timed outside the recording's intervals. */
 export function validateFix(
   fix: LocationFix,
