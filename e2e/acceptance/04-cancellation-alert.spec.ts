@@ -15,7 +15,7 @@ test('a watch on a full campground is active, and a vacancy sends one email', as
   const arrival = addDays(new Date(), 70);
   runManagementCommand('poll_watches');
   await app.launch(`/places/${await account.findPlaceId(CAMPGROUND_NAME)}`);
-  await expect(app.getText(/^Full /)).toBeVisible();
+  await expect(app.getButton(/^Full /)).toBeVisible();
 
   await app.getButton('Notify me').click();
   await account.completeSignIn();
