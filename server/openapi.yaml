@@ -2177,12 +2177,13 @@ components:
       properties:
         place:
           $ref: '#/components/schemas/PlaceSummary'
-        availableSiteCount:
-          type: integer
+        availability:
+          allOf:
+          - $ref: '#/components/schemas/AvailabilitySummary'
           nullable: true
           description: Null if dispersed.
       required:
-      - availableSiteCount
+      - availability
       - place
     Amenity:
       type: object
@@ -2256,6 +2257,34 @@ components:
       - availableSiteCount
       - checkedAt
       - sites
+      - sourceName
+      - status
+    AvailabilitySummary:
+      type: object
+      properties:
+        status:
+          enum:
+          - available
+          - full
+          - closed
+          - not_released
+          - not_bookable
+          - no_matching_sites
+          - check_failed
+          - not_connected
+          type: string
+          x-spec-enum-id: f51052befaf45b80
+        availableSiteCount:
+          type: integer
+        checkedAt:
+          type: string
+          format: date-time
+          nullable: true
+        sourceName:
+          type: string
+      required:
+      - availableSiteCount
+      - checkedAt
       - sourceName
       - status
     Bookmark:

@@ -95,19 +95,22 @@ class SiteAvailabilitySerializer(serializers.Serializer[Any]):
     )
 
 
-class AvailabilitySerializer(serializers.Serializer[Any]):
+class AvailabilitySummarySerializer(serializers.Serializer[Any]):
     status = serializers.ChoiceField(
         [status.value for status in CampgroundStatus], source="stay.status"
     )
     availableSiteCount = serializers.IntegerField(source="stay.available_site_count")
     checkedAt = serializers.DateTimeField(source="stay.checked_at", allow_null=True)
     sourceName = serializers.CharField()
+
+
+class AvailabilitySerializer(AvailabilitySummarySerializer):
     sites = SiteAvailabilitySerializer(many=True)
 
 
 class AlternativeCampgroundSerializer(serializers.Serializer[Any]):
     place = PlaceSummarySerializer()
-    availableSiteCount = serializers.IntegerField(allow_null=True, help_text="Null if dispersed.")
+    availability = AvailabilitySummarySerializer(allow_null=True, help_text="Null if dispersed.")
 
 
 class WatchStateSerializer(serializers.Serializer[Any]):

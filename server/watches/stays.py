@@ -4,6 +4,8 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
+from django.conf import settings
+
 from common.http import UpstreamError
 from places.models import Campground, CampgroundType, PlaceKind
 from search.queries import SearchCriteria, find_page
@@ -103,12 +105,15 @@ def find_alternatives(
         if has_live_availability(campground)
     ]
     available_alternatives = [
-        {"place": row, "availableSiteCount": site_count}
+        {
+            "place": row,
+            "availability": {"stay": stay, "sourceName": settings.AVAILABILITY_SOURCE_NAME},
+        }
         for campground, row in reservable_campgrounds[:MAX_CHECKED_ALTERNATIVE_COUNT]
-        if (site_count := check_stay(campground, nights, site_filter).available_site_count)
+        if (stay := check_stay(campground, nights, site_filter)).available_site_count
     ]
     dispersed_alternatives = [
-        {"place": row, "availableSiteCount": None}
+        {"place": row, "availability": None}
         for campground, row in find_nearby_campgrounds(origin, CampgroundType.DISPERSED)
         if not campground.closure_text
         and matches_site_filter(convert_to_site(campground), site_filter)

@@ -15,6 +15,8 @@ export interface Recording {
   followTrailId: string | null;
   /** When fixes stopped because the process ended. Null once the user has responded. */
   interruptedAtMs: number | null;
+  /** Fix time minus phone time. */
+  clockOffsetMs: number;
 }
 
 /** A location fix that passed validation. */

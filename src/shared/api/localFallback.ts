@@ -22,5 +22,8 @@ export async function loadWithLocalFallback<Value>(
     new Promise<boolean>((resolve) => (timer = setTimeout(() => resolve(true), SLOW_RESPONSE_MS))),
   ]);
   clearTimeout(timer);
-  return shouldUseLocal ? ((await readLocal()) ?? request) : request;
+  if (!shouldUseLocal) return request;
+  // The response still wins if it arrives while the read waits for the database.
+  const localValue = readLocal().then((value) => value ?? request);
+  return Promise.race([localValue, request.catch(() => localValue)]);
 }

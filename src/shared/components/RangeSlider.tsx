@@ -8,6 +8,8 @@ import { Text } from './Text';
 const THUMB_SIZE = 28;
 
 interface RangeSliderProps {
+  /** Names the pair for screen readers, which call the thumbs only "min" and "max". */
+  label: string;
   range: [number, number];
   max: number;
   step: number;
@@ -18,6 +20,7 @@ interface RangeSliderProps {
 
 /** A two-thumb slider from 0 to `max`. */
 export function RangeSlider({
+  label,
   range,
   max,
   step,
@@ -28,7 +31,7 @@ export function RangeSlider({
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={styles.container}>
+    <View role="group" aria-label={label} style={styles.container}>
       <TwoThumbSlider
         range={range}
         minimumValue={0}

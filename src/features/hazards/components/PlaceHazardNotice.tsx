@@ -56,7 +56,7 @@ function HazardLine({
     const message = joinDetails(
       feed?.checkedAt && `${feed.sourceName}, ${formatAge(feed.checkedAt, nowMs)}`,
       otherFindings.length > 0 && `${otherFindings.length} more`,
-      uncheckedText,
+      uncheckedText && `${uncheckedText} for updates`,
     );
     return (
       <Notice

@@ -17,7 +17,7 @@ export function SourceCaption({ source }: { source: FactSource | undefined }): R
       {formatSource(source)}
       {warning !== null && (
         <>
-          {' · '}
+          {source.checkedAt === null ? ' · ' : '\n'}
           <Text variant="captionStrong" color="caution">
             {warning.replaceAll(' ', '\u00a0')}
           </Text>

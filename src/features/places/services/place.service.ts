@@ -51,10 +51,10 @@ async function storePlaceDocument<Name extends DocumentName>(
   document: PlaceDocuments[Name],
 ): Promise<void> {
   const { database } = services;
-  await markPlaceViewed(database, placeId).catch(ignoreStorageError);
-  await writePlaceDocuments(database, placeId, { [name]: document }).catch(ignoreStorageError);
   // A slow response arrives after the screen has been given the stored copy.
   getQueryClient(services).setQueryData(getPlaceQueryKey(placeId, name), document);
+  await markPlaceViewed(database, placeId);
+  await writePlaceDocuments(database, placeId, { [name]: document });
 }
 
 /** Fetches a place's page, and resolves once it is stored for offline use. */
@@ -74,7 +74,7 @@ export function loadPlaceDocument<Name extends DocumentName>(
     async () => {
       const document = await requestPlaceDocument(services, placeId, name);
       // Not awaited: the write can queue behind a download or a search index update.
-      void storePlaceDocument(services, placeId, name, document);
+      storePlaceDocument(services, placeId, name, document).catch(ignoreStorageError);
       return document;
     },
     async () => {

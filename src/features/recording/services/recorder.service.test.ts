@@ -93,16 +93,6 @@ describe('addFixes', () => {
     ]);
   });
 
-  it("stores every fix when the phone's clock is an hour slow", async () => {
-    const services = await startRecording();
-    for (const fix of FIXES) {
-      setTime(fix.timestampMs);
-      await getRecorder(services).addFixes([{ ...fix, timestampMs: fix.timestampMs + HOUR_MS }]);
-    }
-
-    expect(await readFixPage(services.database, 0)).toHaveLength(FIXES.length);
-  });
-
   it('stores the part of a late batch that precedes the pause', async () => {
     const services = await startRecording();
     setTime(FIXES[9]!.timestampMs);
@@ -319,5 +309,46 @@ describe('killed before a random SQL statement, repeatedly', () => {
       ),
       { seed: 7, numRuns: 40 },
     );
+  });
+});
+
+describe.each([
+  ['an hour slow', HOUR_MS],
+  ['5 minutes slow', 300_000],
+  ['an hour fast', -HOUR_MS],
+])("with the phone's clock %s", (_name, offsetMs) => {
+  const satelliteFixes = FIXES.map((fix) => ({ ...fix, timestampMs: fix.timestampMs + offsetMs }));
+  const expectedFixes = FIXES.slice(5).map(({ timestampMs }) => ({ timestampMs }));
+
+  async function recordSatelliteFixes() {
+    const services = await startRecording();
+    for (const fix of satelliteFixes) {
+      setTime(fix.timestampMs - offsetMs);
+      await getRecorder(services).addFixes([fix]);
+    }
+    return services;
+  }
+
+  it('stores each fix after the first 5 s, in phone time', async () => {
+    const services = await recordSatelliteFixes();
+
+    expect(await readFixPage(services.database, 0)).toMatchObject(expectedFixes);
+  });
+
+  it('stores the first fix after a relaunch', async () => {
+    const services = await relaunchApp(await recordSatelliteFixes());
+    const timestampMs = Date.now() + 1000;
+    await getRecorder(services).addFixes([
+      { ...FIXES.at(-1)!, timestampMs: timestampMs + offsetMs },
+    ]);
+
+    expect((await readFixPage(services.database, 0)).at(-1)).toMatchObject({ timestampMs });
+  });
+
+  it('ignores a repeated batch', async () => {
+    const services = await recordSatelliteFixes();
+    await getRecorder(services).addFixes(satelliteFixes.slice(20, 40));
+
+    expect(await readFixPage(services.database, 0)).toMatchObject(expectedFixes);
   });
 });

@@ -6,6 +6,7 @@ import { getPreferencesStore, loadPreferences } from '@/shared/preferences/prefe
 import { type LocationFix, scopeToServices, type Services } from '@/shared/services';
 import { getPosition, type PlannedRoute, type TrackSegment } from '@/shared/track';
 
+import { ClockOffsetDetector } from './clockOffset.service';
 import { FixLog } from './fixLog.service';
 import { prepareRoute } from './followedRoute.service';
 import {
@@ -23,7 +24,6 @@ import {
   writeRecording,
 } from './recording.repository';
 import {
-  alignBatchToClock,
   closeInterval,
   createRecording,
   isRecording,
@@ -47,6 +47,7 @@ const MAX_FIXES_PER_TRANSACTION = 100;
  */
 class Recorder {
   private readonly mutex = new Mutex();
+  private readonly clockOffsetDetector = new ClockOffsetDetector();
   private isLoaded = false;
   private hasCheckedForInterruption = false;
   private fixLog = new FixLog();
@@ -137,8 +138,9 @@ class Recorder {
 
   /** Handles a batch from the location task. Batches may arrive late, twice or out of order. */
   addFixes(deliveredBatch: LocationFix[]): Promise<void> {
-    const batch = alignBatchToClock(deliveredBatch, Date.now());
+    const deliveredAtMs = Date.now();
     return this.runOperation(async () => {
+      const batch = this.convertToPhoneTime(deliveredBatch, deliveredAtMs);
       // When the system restarts the task by itself, recording continues after the gap.
       const restartMs = batch
         .filter(({ timestampMs }) => timestampMs > this.fixLog.getLastTimestampMs())
@@ -241,6 +243,19 @@ class Recorder {
       track: this.fixLog.track,
     });
     this.isLoaded = true;
+  }
+
+  private convertToPhoneTime(batch: LocationFix[], deliveredAtMs: number): LocationFix[] {
+    const { recording } = this.state;
+    if (!recording) return batch;
+    const clockOffsetMs = this.clockOffsetDetector.detectOffsetMs(
+      batch,
+      deliveredAtMs,
+      recording.clockOffsetMs,
+    );
+    if (clockOffsetMs !== recording.clockOffsetMs)
+      this.applyChanges({ recording: { ...recording, clockOffsetMs } });
+    return batch.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - clockOffsetMs }));
   }
 
   /**

@@ -7,13 +7,13 @@ import {
   type TrackStats,
 } from '@/shared/track';
 
+import { MAX_CLOCK_SKEW_MS } from './clockOffset.service';
 import type { RecordedFix, Recording } from '../types';
 
 /** Fixes further apart in time than this are not joined by a line. */
 export const MAX_FIX_GAP_MS = 120_000;
 export const MAX_ACCURACY_M = 50;
 const MAX_ALTITUDE_ACCURACY_M = 30;
-const MAX_CLOCK_SKEW_MS = 600_000;
 
 function buildDefaultName(nowMs: number): string {
   const hour = new Date(nowMs).getHours();
@@ -28,6 +28,7 @@ export function createRecording(route: PlannedRoute | null, nowMs: number): Reco
     activityDraft: { name: route?.name ?? buildDefaultName(nowMs), notes: '' },
     followTrailId: route?.trailId ?? null,
     interruptedAtMs: null,
+    clockOffsetMs: 0,
   };
 }
 
@@ -70,17 +71,6 @@ export function computeElapsedS({ intervals }: Recording, nowMs: number): number
 /** The duration is the timer's: a rest before Pause or Stop adds no point to take it from. */
 export function computeRecordingStats(recording: Recording, segments: TrackSegment[]): TrackStats {
   return { ...computeTrackStats(segments), durationS: computeElapsedS(recording, Date.now()) };
-}
-
-/**
- * Android can time fixes by satellite. A batch that is entirely in the future means that the
- * phone's clock is slow, so the batch is shifted to end at `nowMs`.
- */
-export function alignBatchToClock(batch: LocationFix[], nowMs: number): LocationFix[] {
-  const leadTimesMs = batch.map(({ timestampMs }) => timestampMs - nowMs);
-  if (leadTimesMs.some((leadTimeMs) => leadTimeMs <= MAX_CLOCK_SKEW_MS)) return batch;
-  const skewMs = Math.max(...leadTimesMs);
-  return batch.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - skewMs }));
 }
 
 /** Returns null for a fix that is inaccurate, at 0,0, or timed outside the recording's intervals. */

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { CompactPlaceCard } from '@/features/places';
-import { Badge, Section } from '@/shared/components';
-import { formatCount } from '@/shared/format';
+import { Badge, Section, Text } from '@/shared/components';
+import { formatAge, formatCount, joinDetails } from '@/shared/format';
 import { measureDistanceM } from '@/shared/geo/measurement';
+import { useCurrentTime } from '@/shared/hooks';
 import { useUnits } from '@/shared/units';
 
 import { useAlternativeCampgrounds } from '../hooks/useAvailability';
@@ -18,21 +19,33 @@ export function AlternativeCampgrounds({
   siteFilter,
 }: FilteredCampgroundProps): ReactNode {
   const navigation = useNavigation();
+  const nowMs = useCurrentTime();
   const { formatDistance } = useUnits();
   const alternatives = useAlternativeCampgrounds(origin, siteFilter);
   if (alternatives.length === 0) return null;
   return (
     <Section title="Nearby instead">
-      {alternatives.slice(0, MAX_CARD_COUNT).map(({ place, availableSiteCount }) => (
+      {alternatives.slice(0, MAX_CARD_COUNT).map(({ place, availability }) => (
         <CompactPlaceCard
           key={place.id}
           place={place}
           subtitle={`${formatDistance(measureDistanceM([origin.lon, origin.lat], [place.lon, place.lat]))} away`}
           badges={
-            availableSiteCount === null ? (
+            availability === null ? (
               <Badge label="No reservations" />
             ) : (
-              <Badge label={`${formatCount(availableSiteCount, 'site')} open`} tone="primary" />
+              <>
+                <Badge
+                  label={`${formatCount(availability.availableSiteCount, 'site')} open`}
+                  tone="primary"
+                />
+                <Text variant="caption" color="textSecondary">
+                  {joinDetails(
+                    availability.sourceName,
+                    availability.checkedAt && `Checked ${formatAge(availability.checkedAt, nowMs)}`,
+                  )}
+                </Text>
+              </>
             )
           }
           onPress={() => navigation.navigate('Place', { placeId: place.id })}

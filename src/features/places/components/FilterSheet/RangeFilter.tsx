@@ -32,6 +32,7 @@ export function RangeFilter({
   return (
     <FilterGroup icon={icon} title={title} valueLabel={formatRange(minM, maxM, unit) ?? 'Any'}>
       <RangeSlider
+        label={title}
         range={[convertToUnit(minM ?? 0), convertToUnit(maxM ?? Infinity)]}
         max={limit}
         step={step}
