@@ -11,8 +11,11 @@ import { getRecorder } from '../services/recorder.service';
 
 async function recordHike() {
   const services = createTestServices();
+  const startMs = Date.now() - 420_000;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(startMs);
   await getRecorder(services).startRecording(null);
-  await getRecorder(services).addFixes(simulateWalk(buildLine('0,0 0,500')));
+  clock.mockRestore();
+  await getRecorder(services).addFixes(simulateWalk(buildLine('0,0 0,500'), { startMs }));
   return services;
 }
 
