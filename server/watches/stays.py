@@ -65,6 +65,10 @@ def check_stay(
     )
 
 
+def build_availability_summary(stay: StayAvailability) -> dict[str, Any]:
+    return {"stay": stay, "sourceName": settings.AVAILABILITY_SOURCE_NAME}
+
+
 def list_priced_sites(campground: Campground, stay: StayAvailability) -> list[dict[str, Any]]:
     if not stay.site_statuses:
         return []
@@ -105,10 +109,7 @@ def find_alternatives(
         if has_live_availability(campground)
     ]
     available_alternatives = [
-        {
-            "place": row,
-            "availability": {"stay": stay, "sourceName": settings.AVAILABILITY_SOURCE_NAME},
-        }
+        {"place": row, "availability": build_availability_summary(stay)}
         for campground, row in reservable_campgrounds[:MAX_CHECKED_ALTERNATIVE_COUNT]
         if (stay := check_stay(campground, nights, site_filter)).available_site_count
     ]

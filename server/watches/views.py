@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.conf import settings
 from django.db import transaction
 from django.db.models import Case, Exists, Max, OuterRef, Value, When
 from django.http import HttpRequest, HttpResponse
@@ -23,7 +22,12 @@ from sync.models import lock_account
 from watches import serializers
 from watches.alert_emails import format_headline
 from watches.models import VacancyAlert, Watch, WatchStatus
-from watches.stays import check_stay, find_alternatives, list_priced_sites
+from watches.stays import (
+    build_availability_summary,
+    check_stay,
+    find_alternatives,
+    list_priced_sites,
+)
 
 NOTICE_MAX_AGE = timedelta(hours=6)
 
@@ -47,8 +51,7 @@ class AvailabilityView(PublicAPIView):
         campground = get_campground(place_id)
         stay = check_stay(campground, **criteria)
         availability = {
-            "stay": stay,
-            "sourceName": settings.AVAILABILITY_SOURCE_NAME,
+            **build_availability_summary(stay),
             "sites": list_priced_sites(campground, stay),
         }
         return Response(serializers.AvailabilitySerializer(availability).data)

@@ -13,6 +13,7 @@ import {
   describeFeed,
   describeFinding,
   describeUncheckedFeeds,
+  formatFeedSource,
   isFeedCurrent,
   listActiveFindings,
 } from '../services/hazardText.service';
@@ -52,9 +53,8 @@ function HazardLine({
 
   if (finding) {
     const { icon, tone } = HAZARD_DISPLAY[finding.hazard.kind];
-    const feed = findFeed(report, finding);
     const message = joinDetails(
-      feed?.checkedAt && `${feed.sourceName}, ${formatAge(feed.checkedAt, nowMs)}`,
+      formatFeedSource(findFeed(report, finding), nowMs),
       otherFindings.length > 0 && `${otherFindings.length} more`,
       uncheckedText && `${uncheckedText} for updates`,
     );

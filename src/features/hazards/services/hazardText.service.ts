@@ -46,10 +46,15 @@ export function describeHazardExtent(
   );
 }
 
+/** "NIFC, 20 min ago"; null if the feed has never been read. */
+export function formatFeedSource(feed: FeedStatus | undefined, nowMs: number): string | null {
+  return feed?.checkedAt ? `${feed.sourceName}, ${formatAge(feed.checkedAt, nowMs)}` : null;
+}
+
 /** "NIFC, 20 min ago", or "Couldn’t check" with the time of the last success. */
 export function describeFeed(feed: FeedStatus | undefined, nowMs: number): string {
-  if (!feed?.checkedAt) return 'Couldn’t check';
-  const sourceAndAge = `${feed.sourceName}, ${formatAge(feed.checkedAt, nowMs)}`;
+  const sourceAndAge = formatFeedSource(feed, nowMs);
+  if (!sourceAndAge) return 'Couldn’t check';
   return isFeedCurrent(feed, nowMs)
     ? sourceAndAge
     : `Couldn’t check · Last read from ${sourceAndAge}`;

@@ -92,10 +92,11 @@ export async function findCoverPlaceId(
   executor: SqlExecutor,
   region: Pick<OfflineRegion, 'id' | 'placeId'>,
 ): Promise<string | null> {
+  if (region.placeId !== null) return region.placeId;
   const [row] = await executor.execute<{ placeId: string }>(
     `SELECT place_id AS placeId FROM region_places JOIN place_documents USING (place_id)
      WHERE region_id = ? AND name = 'squarePicture' AND content <> '""' LIMIT 1`,
     [region.id],
   );
-  return region.placeId ?? row?.placeId ?? null;
+  return row?.placeId ?? null;
 }

@@ -73,7 +73,7 @@ export function loadPlaceDocument<Name extends DocumentName>(
     services,
     async () => {
       const document = await requestPlaceDocument(services, placeId, name);
-      // Not awaited: the write can queue behind a download or a search index update.
+      // Not awaited: the write can queue behind the transactions of a download or an import.
       storePlaceDocument(services, placeId, name, document).catch(ignoreStorageError);
       return document;
     },
