@@ -3,13 +3,20 @@ export type UnitSystem = 'metric' | 'imperial';
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 
-export const DISTANCE_UNITS = {
-  imperial: { symbol: 'mi', meters: METERS_PER_MILE },
-  metric: { symbol: 'km', meters: 1000 },
+export interface MeasureUnit {
+  symbol: string;
+  name: string;
+  pluralName: string;
+  meters: number;
+}
+
+export const DISTANCE_UNITS: Record<UnitSystem, MeasureUnit> = {
+  imperial: { symbol: 'mi', name: 'mile', pluralName: 'miles', meters: METERS_PER_MILE },
+  metric: { symbol: 'km', name: 'kilometer', pluralName: 'kilometers', meters: 1000 },
 };
-export const HEIGHT_UNITS = {
-  imperial: { symbol: 'ft', meters: METERS_PER_FOOT },
-  metric: { symbol: 'm', meters: 1 },
+export const HEIGHT_UNITS: Record<UnitSystem, MeasureUnit> = {
+  imperial: { symbol: 'ft', name: 'foot', pluralName: 'feet', meters: METERS_PER_FOOT },
+  metric: { symbol: 'm', name: 'meter', pluralName: 'meters', meters: 1 },
 };
 
 const wholeNumberFormat = new Intl.NumberFormat('en-US');

@@ -1,11 +1,6 @@
-import { formatWholeNumber } from '@/shared/units';
+import { formatWholeNumber, type MeasureUnit } from '@/shared/units';
 
 import type { PlaceFilters } from '../types';
-
-export interface MeasureUnit {
-  symbol: string;
-  meters: number;
-}
 
 export function countActiveFilters(filters: PlaceFilters): number {
   const { minLengthM, maxLengthM, minGainM, maxGainM, ...otherFilters } = filters;

@@ -70,6 +70,26 @@ it('discards the draft filters when the sheet is closed', async () => {
   expect(await screen.findByRole('button', { name: 'Difficulty' })).toBeOnTheScreen();
 });
 
+describe('a range filter under a screen reader', () => {
+  async function adjustThumb(name: string, actionName: string) {
+    await renderSearch();
+    fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+    const thumb = await screen.findByRole('adjustable', { name });
+    fireEvent(thumb, 'accessibilityAction', { nativeEvent: { actionName } });
+    return thumb;
+  }
+
+  it.each([
+    ['Minimum length', 'increment', '1 mile'],
+    ['Maximum elevation gain', 'decrement', '5,750 feet'],
+    ['Maximum length', 'increment', 'No limit'],
+  ])('announces %s after one %s as %s', async (name, actionName, expectedText) => {
+    const thumb = await adjustThumb(name, actionName);
+
+    await waitFor(() => expect(thumb).toHaveAccessibilityValue({ text: expectedText }));
+  });
+});
+
 it('names the corrected query', async () => {
   await renderSearch(buildSearchPage([buildPlace()], { correctedQuery: 'granite' }));
 

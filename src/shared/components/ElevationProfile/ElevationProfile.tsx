@@ -1,21 +1,31 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 
 import { createThemedStyles, radius, spacing, useColors } from '../../design';
 import { joinDetails } from '../../format';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useUnits } from '../../units';
+import { AdjustableView } from '../AdjustableView';
+import { HorizontalDragDetector } from '../HorizontalDragDetector';
 import { Text } from '../Text';
 import { PLOT_INSETS, ProfileChart } from './ProfileChart';
-import { computeGrade, GRADE_CLASSES, interpolateElevation } from './profileGeometry';
+import {
+  computeGrade,
+  computeGradeSpanM,
+  GRADE_CLASSES,
+  interpolateElevation,
+} from './profileGeometry';
 
 const ACCESSIBILITY_STEP_FRACTION = 0.1;
+// A mean over a longer span hides steep stretches, so the legend says that it is one.
+const MAX_UNLABELED_GRADE_SPAN_M = 1000;
 
 interface ElevationProfileProps {
   /** At least 2 elevations, evenly spaced from the start to the end of the route. */
   elevationsM: number[];
   lengthM: number;
+  /** Added to the distances shown, for a section of a longer route. */
+  startM?: number;
   markerDistanceM: number | null;
   /** Makes the marker draggable, and adds its readout and the grade legend. */
   onMarkerChange?: (distanceM: number) => void;
@@ -26,6 +36,7 @@ interface ElevationProfileProps {
 export function ElevationProfile({
   elevationsM,
   lengthM,
+  startM = 0,
   markerDistanceM,
   onMarkerChange,
   height = 132,
@@ -39,6 +50,7 @@ export function ElevationProfile({
       size={size}
       elevationsM={elevationsM}
       lengthM={lengthM}
+      startM={startM}
       markerFraction={markerFraction}
     />
   );
@@ -50,26 +62,18 @@ export function ElevationProfile({
     );
 
   const fraction = markerFraction ?? 0;
+  const gradeSpanM = computeGradeSpanM(elevationsM, lengthM);
   const readout = joinDetails(
-    formatDistance(fraction * lengthM),
+    formatDistance(startM + fraction * lengthM),
     formatHeight(interpolateElevation(elevationsM, fraction)),
     `${Math.round(computeGrade(elevationsM, lengthM, fraction) * 100)}%`,
   );
   const moveMarker = (newFraction: number): void =>
     onMarkerChange(Math.min(Math.max(newFraction, 0), 1) * lengthM);
-  const handleTouch = ({ x }: { x: number }): void => {
+  const handleDrag = (x: number): void => {
     if (size)
       moveMarker((x - PLOT_INSETS.left) / (size.width - PLOT_INSETS.left - PLOT_INSETS.right));
   };
-  const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
-    moveMarker(
-      fraction + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_FRACTION,
-    );
-  // A vertical drag is left to the page's scroll view.
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).failOffsetY([-12, 12]).onUpdate(handleTouch),
-    Gesture.Tap().runOnJS(true).onEnd(handleTouch),
-  );
 
   return (
     <View>
@@ -94,22 +98,24 @@ export function ElevationProfile({
           </>
         )}
       </View>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label="Elevation profile"
-          aria-valuenow={Math.round(fraction * 100)}
-          aria-valuetext={readout}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={handleAccessibilityAction}
+      <HorizontalDragDetector onDrag={handleDrag}>
+        <AdjustableView
+          label="Elevation profile"
+          fraction={fraction}
+          valueText={readout}
+          onStep={(direction) => moveMarker(fraction + direction * ACCESSIBILITY_STEP_FRACTION)}
           onLayout={handleLayout}
           style={{ height }}
         >
           {chart}
-        </View>
-      </GestureDetector>
+        </AdjustableView>
+      </HorizontalDragDetector>
       <GradeLegend />
+      {gradeSpanM > MAX_UNLABELED_GRADE_SPAN_M && (
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          Grades are averages over {formatDistance(gradeSpanM)}. Parts are steeper.
+        </Text>
+      )}
     </View>
   );
 }
@@ -150,6 +156,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.xs,
     marginTop: spacing.xs,
   },
+  note: { marginTop: spacing.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 10, height: 5, borderRadius: radius.pill },
 }));

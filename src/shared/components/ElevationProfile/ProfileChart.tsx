@@ -9,11 +9,14 @@ import { DISTANCE_UNITS, formatWholeNumber, HEIGHT_UNITS, useUnits } from '../..
 export const PLOT_INSETS = { left: 44, right: 8, top: 10, bottom: 22 };
 // A flat walk stays flat instead of being stretched to the chart's height.
 const MIN_ELEVATION_RANGE_M = 100;
+// The rest of the distance axis is left to the label of its end.
+const MAX_TICK_FRACTION = 0.78;
 
 interface ProfileChartProps {
   size: Size;
   elevationsM: number[];
   lengthM: number;
+  startM: number;
   markerFraction: number | null;
 }
 
@@ -22,6 +25,7 @@ export function ProfileChart({
   size,
   elevationsM,
   lengthM,
+  startM,
   markerFraction,
 }: ProfileChartProps): ReactNode {
   const colors = useColors();
@@ -42,6 +46,7 @@ export function ProfileChart({
 
   const heightUnit = HEIGHT_UNITS[unitSystem];
   const distanceUnit = DISTANCE_UNITS[unitSystem];
+  const start = startM / distanceUnit.meters;
   const length = lengthM / distanceUnit.meters;
   const labelProps = { fontFamily: fontFamilies.regular, fontSize: 12, fill: colors.textSecondary };
 
@@ -78,11 +83,11 @@ export function ProfileChart({
           </Fragment>
         );
       })}
-      {computeTicks(0, length * 0.78, 4).map((tick) => (
+      {computeTicks(start, start + length * MAX_TICK_FRACTION, 4).map((tick) => (
         <SvgText
           key={tick}
           {...labelProps}
-          x={getX(tick / length)}
+          x={getX((tick - start) / length)}
           y={size.height - 5}
           textAnchor="middle"
         >
@@ -90,7 +95,7 @@ export function ProfileChart({
         </SvgText>
       ))}
       <SvgText {...labelProps} x={size.width} y={size.height - 5} textAnchor="end">
-        {formatDistance(lengthM)}
+        {formatDistance(startM + lengthM)}
       </SvgText>
       {markerFraction !== null && (
         <>

@@ -9,7 +9,7 @@ export const GRADE_CLASSES: { label: string; maxGrade: number; color: ColorName 
 const MAX_BAND_COUNT = 64;
 const MAX_POINTS_PER_BAND = 6;
 
-export interface GradeBand {
+interface GradeBand {
   color: ColorName;
   points: { fraction: number; elevationM: number }[];
 }
@@ -26,6 +26,11 @@ function countBands(elevationsM: number[]): number {
   return Math.min(Math.ceil((elevationsM.length - 1) / 3), MAX_BAND_COUNT);
 }
 
+/** Returns the distance that each grade is a mean over. */
+export function computeGradeSpanM(elevationsM: number[], lengthM: number): number {
+  return lengthM / countBands(elevationsM);
+}
+
 /** Returns the absolute mean grade of the band that holds `fraction`. */
 export function computeGrade(elevationsM: number[], lengthM: number, fraction: number): number {
   const bandCount = countBands(elevationsM);
@@ -33,7 +38,7 @@ export function computeGrade(elevationsM: number[], lengthM: number, fraction: n
   const riseM =
     interpolateElevation(elevationsM, (bandIndex + 1) / bandCount) -
     interpolateElevation(elevationsM, bandIndex / bandCount);
-  return Math.abs(riseM) / (lengthM / bandCount);
+  return Math.abs(riseM) / computeGradeSpanM(elevationsM, lengthM);
 }
 
 /** Splits the profile into runs of one grade class. */

@@ -87,7 +87,7 @@ it('follows the stored units setting after a restart', async () => {
 it('moves the dot on the map with the profile marker', async () => {
   await renderTrail();
 
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
@@ -95,6 +95,12 @@ it('moves the dot on the map with the profile marker', async () => {
   expect(overlays.find(({ id }) => id === 'profile-marker')?.source).toMatchObject({
     data: { geometry: { coordinates: [-110, expect.closeTo(43.002, 5)] } },
   });
+});
+
+it('says that the grades of a very long route are averages', async () => {
+  await renderTrail({ trail: buildTrail({ lengthM: 300_000 }) });
+
+  expect(await screen.findByText(/Grades are averages over/)).toBeOnTheScreen();
 });
 
 it("shows the server's message for a 4xx", async () => {

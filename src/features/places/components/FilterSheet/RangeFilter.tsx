@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { type IconName, RangeSlider } from '@/shared/components';
-import { formatWholeNumber } from '@/shared/units';
+import { type IconName, RangeSlider, Text } from '@/shared/components';
+import { formatCount } from '@/shared/format';
+import { formatWholeNumber, type MeasureUnit } from '@/shared/units';
 
 import { FilterGroup } from './FilterGroup';
-import { formatRange, type MeasureUnit } from '../../services/filters.service';
+import { formatRange } from '../../services/filters.service';
 
 interface RangeFilterProps {
   icon: IconName;
@@ -31,20 +33,36 @@ export function RangeFilter({
     Math.min(Math.round(valueM / unit.meters / step) * step, limit);
   return (
     <FilterGroup icon={icon} title={title} valueLabel={formatRange(minM, maxM, unit) ?? 'Any'}>
-      <RangeSlider
-        label={title}
-        range={[convertToUnit(minM ?? 0), convertToUnit(maxM ?? Infinity)]}
-        max={limit}
-        step={step}
-        minLabel={`0 ${unit.symbol}`}
-        maxLabel={`${formatWholeNumber(limit)}+ ${unit.symbol}`}
-        onChange={([min, max]) =>
-          onChange(
-            min > 0 ? min * unit.meters : undefined,
-            max < limit ? max * unit.meters : undefined,
-          )
-        }
-      />
+      <View style={styles.slider}>
+        <RangeSlider
+          quantityName={title.toLowerCase()}
+          range={[convertToUnit(minM ?? 0), convertToUnit(maxM ?? Infinity)]}
+          limit={limit}
+          step={step}
+          describeValue={(value) =>
+            value < limit ? formatCount(value, unit.name, unit.pluralName) : 'No limit'
+          }
+          onChange={([min, max]) =>
+            onChange(
+              min > 0 ? min * unit.meters : undefined,
+              max < limit ? max * unit.meters : undefined,
+            )
+          }
+        />
+        <View aria-hidden style={styles.scale}>
+          <Text variant="caption" color="textSecondary">
+            0 {unit.symbol}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatWholeNumber(limit)}+ {unit.symbol}
+          </Text>
+        </View>
+      </View>
     </FilterGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  slider: { width: '100%' },
+  scale: { flexDirection: 'row', justifyContent: 'space-between' },
+});
