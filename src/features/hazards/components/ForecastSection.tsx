@@ -87,6 +87,10 @@ function DayColumn({ day }: { day: ForecastDay }): ReactNode {
     formatTemperature(day.highF, unitSystem),
     formatTemperature(day.lowF, unitSystem),
   ];
+  const precipitationText =
+    day.precipitationPercent === null
+      ? ''
+      : `. ${day.precipitationPercent}% chance of rain or snow`;
   const isStormy = day.icon === 'weather-lightning-rainy';
   const precipitationColor =
     (day.precipitationPercent ?? 0) >= NOTABLE_PRECIPITATION_PERCENT
@@ -96,7 +100,7 @@ function DayColumn({ day }: { day: ForecastDay }): ReactNode {
     <View
       accessible
       role="group"
-      aria-label={`${format(date, 'EEEE')}: ${day.summary}. High ${high}, low ${low}`}
+      aria-label={`${format(date, 'EEEE')}: ${day.summary}. High ${high}, low ${low}${precipitationText}`}
       style={[styles.day, isStormy && styles.stormyDay]}
     >
       <Text variant="label" color={isStormy ? 'caution' : 'text'}>

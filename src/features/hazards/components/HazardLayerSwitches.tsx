@@ -39,7 +39,7 @@ function describeLayer({ name, state, feed }: HazardLayer, nowMs: number): strin
     needsConnection: 'Needs Wi-Fi or cellular',
     loading: 'Loading…',
     unavailable: joinDetails('Couldn’t check', updateText),
-    current: joinDetails(feed?.sourceName, updateText),
+    current: joinDetails(feed?.sourceName, updateText, name === 'radar' && 'Lower 48 only'),
   }[state];
 }
 

@@ -21,7 +21,7 @@ export const LAYER_PREFERENCES = {
   wildfire: 'hasWildfires',
 } as const;
 
-export type HazardLayerName = keyof typeof LAYER_PREFERENCES;
+type HazardLayerName = keyof typeof LAYER_PREFERENCES;
 
 export interface HazardLayer {
   name: HazardLayerName;

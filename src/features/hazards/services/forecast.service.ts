@@ -3,12 +3,15 @@ import type { UnitSystem } from '@/shared/units';
 
 import type { Forecast } from '../types';
 
-// The first pattern that matches the forecast's summary wins.
-const ICON_PATTERNS: [RegExp, IconName][] = [
+type IconPatterns = [RegExp, IconName][];
+
+const ADVERSE_WEATHER_ICONS: IconPatterns = [
   [/thunder|t-storm/i, 'weather-lightning-rainy'],
   [/snow|sleet|freezing|blizzard/i, 'weather-snowy'],
   [/rain|shower|drizzle/i, 'weather-rainy'],
   [/fog|smoke|haze|dust/i, 'weather-fog'],
+];
+const SKY_ICONS: IconPatterns = [
   [/partly/i, 'weather-partly-cloudy'],
   [/sunny/i, 'weather-sunny'],
   [/clear/i, 'weather-night'],
@@ -23,6 +26,10 @@ export interface ForecastDay {
   precipitationPercent: number | null;
 }
 
+function findIcon(patterns: IconPatterns, summary = ''): IconName | undefined {
+  return patterns.find(([pattern]) => pattern.test(summary))?.[1];
+}
+
 /** Joins each day with the night after it, leaving out periods that have ended. */
 export function groupForecastByDay({ periods }: Forecast, nowMs: number): ForecastDay[] {
   const remainingPeriods = periods.filter(({ endsAt }) => Date.parse(endsAt) > nowMs);
@@ -33,7 +40,11 @@ export function groupForecastByDay({ periods }: Forecast, nowMs: number): Foreca
     return {
       date,
       summary,
-      icon: ICON_PATTERNS.find(([pattern]) => pattern.test(summary))?.[1] ?? 'weather-cloudy',
+      // Adverse weather counts by day or night; the sky is that of the first period.
+      icon:
+        findIcon(ADVERSE_WEATHER_ICONS, summary) ??
+        findIcon(SKY_ICONS, dayPeriods[0]?.summary) ??
+        'weather-cloudy',
       highF: dayPeriods.find(({ isDaytime }) => isDaytime)?.temperatureF ?? null,
       lowF: dayPeriods.find(({ isDaytime }) => !isDaytime)?.temperatureF ?? null,
       precipitationPercent: percents.length > 0 ? Math.max(...percents) : null,
