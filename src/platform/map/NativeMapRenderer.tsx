@@ -11,14 +11,12 @@ import {
 import { memo, type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import {
-  convertToPressedFeature,
-  listPressableLayerIds,
   type MapOverlay,
   type MapRendererProps,
   MAX_MAP_ZOOM,
-  PRESS_TOLERANCE_PX,
 } from '@/shared/services/mapRenderer';
 
+import { computePressBox, convertToPressedFeature, listPressableLayerIds } from './pressQuery';
 import { watchTileFailures } from './tileFailureLog';
 
 /** Draws the map with MapLibre Native. */
@@ -59,19 +57,13 @@ export function NativeMapRenderer({
     setLoadedStyleJson(styleJson);
   };
 
-  const handlePress = async ({ lngLat, point: [x, y] }: PressEvent): Promise<void> => {
+  const handlePress = async ({ lngLat, point }: PressEvent): Promise<void> => {
     const layers = listPressableLayerIds(mountedOverlays);
     // An empty `layers` option would query every layer of the style.
     const features =
       layers.length === 0
         ? []
-        : await mapRef.current?.queryRenderedFeatures(
-            [
-              [x - PRESS_TOLERANCE_PX, y - PRESS_TOLERANCE_PX],
-              [x + PRESS_TOLERANCE_PX, y + PRESS_TOLERANCE_PX],
-            ],
-            { layers },
-          );
+        : await mapRef.current?.queryRenderedFeatures(computePressBox(point), { layers });
     onPress({ position: lngLat, features: (features ?? []).map(convertToPressedFeature) });
   };
 

@@ -1,5 +1,5 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { Feature, GeoJSON } from 'geojson';
+import type { GeoJSON } from 'geojson';
 
 import type { LonLat } from '../geo/coordinates';
 
@@ -53,18 +53,4 @@ export interface MapRendererProps {
   onLoadError: (resource: 'style' | 'tile') => void;
 }
 
-export const PRESS_TOLERANCE_PX = 12;
 export const MAX_MAP_ZOOM = 17;
-
-export function convertToPressedFeature({ properties, geometry }: Feature): PressedFeature {
-  return {
-    properties: properties ?? {},
-    point: geometry.type === 'Point' ? (geometry.coordinates as LonLat) : null,
-  };
-}
-
-export function listPressableLayerIds(overlays: MapOverlay[]): string[] {
-  return overlays.flatMap(({ isPressable, layers }) =>
-    isPressable ? layers.map(({ id }) => id) : [],
-  );
-}
