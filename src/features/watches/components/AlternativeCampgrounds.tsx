@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { CompactPlaceCard } from '@/features/places';
+import { CompactPlaceCard, formatDistanceAway } from '@/features/places';
 import { Badge, Section, Text } from '@/shared/components';
 import { formatAge, formatCount, joinDetails } from '@/shared/format';
 import { measureDistanceM } from '@/shared/geo/measurement';
@@ -20,7 +20,7 @@ export function AlternativeCampgrounds({
 }: FilteredCampgroundProps): ReactNode {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
-  const { formatDistance } = useUnits();
+  const units = useUnits();
   const alternatives = useAlternativeCampgrounds(origin, siteFilter);
   if (alternatives.length === 0) return null;
   return (
@@ -29,7 +29,10 @@ export function AlternativeCampgrounds({
         <CompactPlaceCard
           key={place.id}
           place={place}
-          subtitle={`${formatDistance(measureDistanceM([origin.lon, origin.lat], [place.lon, place.lat]))} away`}
+          subtitle={formatDistanceAway(
+            measureDistanceM([origin.lon, origin.lat], [place.lon, place.lat]),
+            units,
+          )}
           badges={
             availability === null ? (
               <Badge label="No reservations" />
