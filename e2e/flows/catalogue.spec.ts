@@ -35,7 +35,7 @@ test("a park's name finds its campgrounds", async ({ app }) => {
 
 test("a long trail's timeline is filtered by category", async ({ app, page }) => {
   await app.openPlace('Larkspur Highline Trail', 'Long trails');
-  await app.getButton('Show the whole trail').click();
+  await app.getButton('Show all on the map').click();
 
   await page.getByRole('checkbox', { name: /^Ranger stations/ }).click();
 

@@ -7,7 +7,7 @@ import type { Place } from '@/features/places';
 import { Button, ButtonRow } from '@/shared/components';
 
 import { DirectionsButton } from './DirectionsButton';
-import type { SelectedSection } from '../hooks/useSelectedSection';
+import type { SelectedSection } from '../services/section.service';
 
 interface RouteActionsProps {
   place: Place;

@@ -1,29 +1,24 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Place, Trail } from '@/features/places';
+import type { Place } from '@/features/places';
+import { useToast } from '@/shared/components';
 import { readJsonValue, writeJsonValue } from '@/shared/database';
-import { getRouteLines } from '@/shared/geo/measurement';
 import { useServices } from '@/shared/services';
-import { type PlannedRoute, type RouteSection, sliceRoute } from '@/shared/track';
+import type { RouteSection } from '@/shared/track';
 import { useUnits } from '@/shared/units';
 
-import { formatSectionRange } from '../services/section.service';
-
-export interface SelectedSection extends PlannedRoute {
-  range: RouteSection;
-  label: string;
-}
+import { type SelectedSection, sliceSection } from '../services/section.service';
 
 /** Returns the section of a long trail that the user is planning, which the phone remembers. */
 export function useSelectedSection(
-  { id, name, geometry }: Place,
-  { lengthM, gainM, profile }: Trail,
+  place: Place,
 ): [SelectedSection | undefined, (range: RouteSection | null) => void] {
   const { database } = useServices();
   const queryClient = useQueryClient();
+  const showToast = useToast();
   const { unitSystem } = useUnits();
-  const storageKey = `section:${id}`;
+  const storageKey = `section:${place.id}`;
   const { data: range } = useQuery({
     queryKey: [storageKey],
     queryFn: () => readJsonValue<RouteSection>(database, storageKey),
@@ -31,21 +26,13 @@ export function useSelectedSection(
   const { mutate: setRange } = useMutation({
     mutationFn: (newRange: RouteSection | null) => writeJsonValue(database, storageKey, newRange),
     onMutate: (newRange) => queryClient.setQueryData([storageKey], newRange),
+    onError: () =>
+      showToast({ message: 'Couldn’t save this section. Free up some storage and try again.' }),
   });
 
-  const section = useMemo(() => {
-    // The trail can have been shortened since the range was stored.
-    if (!range || range.startM >= lengthM) return undefined;
-    const route = {
-      name,
-      trailId: id,
-      lines: getRouteLines(geometry),
-      lengthM,
-      gainM,
-      profile,
-      waypoints: [],
-    };
-    return { ...sliceRoute(route, range), range, label: formatSectionRange(range, unitSystem) };
-  }, [range, id, name, geometry, lengthM, gainM, profile, unitSystem]);
+  const section = useMemo(
+    () => (range ? sliceSection(place, range, unitSystem) : undefined),
+    [place, range, unitSystem],
+  );
   return [section, setRange];
 }

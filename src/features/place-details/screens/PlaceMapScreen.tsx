@@ -8,11 +8,13 @@ import { LocateButton, type MapCanvasHandle, TerrainButton } from '@/features/ma
 import type { Place } from '@/features/places';
 import { Button, ElevationProfile, IconButton, Text } from '@/shared/components';
 import { createThemedStyles, radius, shadows, spacing } from '@/shared/design';
+import { joinDetails } from '@/shared/format';
 
 import { PlaceLoader } from '../components/PlaceLoader';
 import { useFlyover } from '../hooks/useFlyover';
 import { usePlaceMap } from '../hooks/usePlaceMap';
 import { useRouteMarker } from '../hooks/useRouteMarker';
+import { useSelectedSection } from '../hooks/useSelectedSection';
 
 const HEADER_HEIGHT = 60;
 
@@ -32,11 +34,13 @@ function PlaceMap({ place, isInitially3D }: { place: Place; isInitially3D: boole
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapCanvasHandle>(null);
-  const [marker, setMarkerDistanceM] = useRouteMarker(place);
-  const { bounds, overlays } = usePlaceMap(place, marker);
+  const [section] = useSelectedSection(place);
+  const shownPlace = section?.place ?? place;
+  const [marker, setMarkerDistanceM] = useRouteMarker(shownPlace);
+  const { bounds, overlays } = usePlaceMap(shownPlace, marker);
   const [is3D, setIs3D] = useState(isInitially3D);
-  const [isFlying, setIsFlying] = useFlyover(place, mapRef, setMarkerDistanceM);
-  const profiledTrail = place.trail?.profile.length ? place.trail : null;
+  const [isFlying, setIsFlying] = useFlyover(shownPlace, mapRef, setMarkerDistanceM);
+  const profiledTrail = shownPlace.trail?.profile.length ? shownPlace.trail : null;
 
   const handleTerrainChange = (isNow3D: boolean): void => {
     setIs3D(isNow3D);
@@ -69,7 +73,7 @@ function PlaceMap({ place, isInitially3D }: { place: Place; isInitially3D: boole
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
-          {place.name}
+          {joinDetails(place.name, section?.label)}
         </Text>
         {is3D && place.trail && (
           <Button
@@ -86,6 +90,7 @@ function PlaceMap({ place, isInitially3D }: { place: Place; isInitially3D: boole
           <ElevationProfile
             elevationsM={profiledTrail.profile}
             lengthM={profiledTrail.lengthM}
+            startM={section?.range.startM}
             markerDistanceM={marker?.distanceM ?? null}
             onMarkerChange={setMarkerDistanceM}
             height={112}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { Place } from '@/features/places';
+import { writeJsonValue } from '@/shared/database';
 import {
   buildCampgroundPlace,
   buildCampsite,
@@ -14,8 +15,7 @@ import { renderApp } from '@test/renderApp';
 
 const PHOTO = { url: 'https://agency.example/1.jpg', title: 'Tent pad', credit: 'A. Ranger' };
 
-function renderPlace(place: Place, subpath = '') {
-  const services = createTestServices();
+function renderPlace(place: Place, subpath = '', services = createTestServices()) {
   services.api.onGet(`/places/${place.id}/`).reply(200, place);
   return renderApp(services, `places/${place.id}${subpath}`);
 }
@@ -114,5 +114,33 @@ describe('long trail', () => {
     await renderPlace(buildPlace({ kind: 'longtrail', longTrail: { waypoints } }));
 
     expect(await screen.findByText('Seasonal, may be dry')).toBeOnTheScreen();
+  });
+});
+
+describe('long trail with a section', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    const waypoints = [
+      buildWaypoint({ mileFromStart: 0, name: 'Trailhead Spring' }),
+      buildWaypoint({ mileFromStart: 1, name: 'Ridge Spring' }),
+    ];
+    await writeJsonValue(services.database, 'section:granite-ridge', { startM: 1112, endM: 2224 });
+    await renderPlace(buildPlace({ kind: 'longtrail', longTrail: { waypoints } }), '', services);
+    await screen.findByText(/^Your section/);
+  });
+
+  it('counts only the waypoints of the section', () => {
+    expect(screen.getByText('Water (1)')).toBeOnTheScreen();
+  });
+
+  it('starts the profile at the distance and elevation where the section starts', () => {
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^0.7 mi · 6,890 ft/ });
+  });
+
+  it('opens the timeline of the section alone', async () => {
+    fireEvent.press(screen.getByText('Ridge Spring'));
+    await screen.findByRole('button', { name: 'Show my location' });
+
+    expect(screen.queryByText('Trailhead Spring')).toBeNull();
   });
 });

@@ -8,6 +8,7 @@ import { LocateButton, MapCanvas, type MapCanvasHandle } from '@/features/map';
 import type { Place } from '@/features/places';
 import { Screen } from '@/shared/components';
 import { createThemedStyles, spacing } from '@/shared/design';
+import { joinDetails } from '@/shared/format';
 import type { LonLat } from '@/shared/geo/coordinates';
 import type { MapPress } from '@/shared/services';
 
@@ -16,6 +17,7 @@ import { NoWaypoints, TimelineNote } from '../components/LongTrailPage/TimelineN
 import { TimelineRow } from '../components/LongTrailPage/TimelineRow';
 import { PlaceLoader } from '../components/PlaceLoader';
 import { usePlaceMap } from '../hooks/usePlaceMap';
+import { useSelectedSection } from '../hooks/useSelectedSection';
 import { useTimeline } from '../hooks/useTimeline';
 import { filterTimeline, type TimelineEntry } from '../services/timeline.service';
 import { buildWaypointOverlay } from '../services/waypointOverlay.service';
@@ -25,7 +27,7 @@ const WAYPOINT_ZOOM = 12.5;
 
 type WaypointsParams = { placeId: string; categories?: WaypointCategory[]; waypointId?: string };
 
-/** A long trail's whole timeline under its map. Choosing a waypoint in one shows it in the other. */
+/** A long trail's timeline under its map. Choosing a waypoint in one shows it in the other. */
 export function WaypointsScreen({
   route: { params },
 }: StaticScreenProps<WaypointsParams>): ReactNode {
@@ -58,9 +60,10 @@ function WaypointTimeline({
   const [categories, setCategories] = useState(initial.categories);
   const [selectedId, setSelectedId] = useState(initial.waypointId);
 
-  const timeline = useTimeline(place);
+  const [section] = useSelectedSection(place);
+  const timeline = useTimeline(place, section?.range);
   const entries = useMemo(() => filterTimeline(timeline, categories), [timeline, categories]);
-  const { bounds, overlays: routeOverlays } = usePlaceMap(place, null);
+  const { bounds, overlays: routeOverlays } = usePlaceMap(section?.place ?? place, null);
   const overlays = useMemo(() => {
     const waypoints = entries.flatMap((entry) => (entry.type === 'waypoint' ? entry.waypoint : []));
     return [...routeOverlays, buildWaypointOverlay(waypoints, selectedId)];
@@ -81,7 +84,7 @@ function WaypointTimeline({
   };
 
   return (
-    <Screen title={place.name} isScrollable={false}>
+    <Screen title={joinDetails(place.name, section?.label)} isScrollable={false}>
       <View style={styles.map}>
         <MapCanvas
           ref={mapRef}
@@ -98,7 +101,7 @@ function WaypointTimeline({
       </View>
       <View style={styles.timeline}>
         <CategoryChips
-          place={place}
+          timeline={timeline}
           categories={categories}
           onChange={setCategories}
           style={styles.chips}

@@ -1,9 +1,20 @@
-import type { RouteSection } from '@/shared/track';
+import type { Place, Trail } from '@/features/places';
+import type { LonLat } from '@/shared/geo/coordinates';
+import { getRouteLines } from '@/shared/geo/measurement';
+import { type RouteSection, sliceRoute } from '@/shared/track';
 import { DISTANCE_UNITS, formatDistance, type UnitSystem } from '@/shared/units';
 
 import type { TimelineEntry } from './timeline.service';
 
 export type SectionInput = Record<'start' | 'end', string>;
+
+export interface SelectedSection {
+  range: RouteSection;
+  label: string;
+  lines: LonLat[][];
+  /** The long trail with the geometry, length, gain and profile of `range` alone. */
+  place: Place & { trail: Trail };
+}
 
 /** Returns a distance in miles or kilometers as it would be typed: "12" or "48.5". */
 export function formatMarker(distanceM: number, unitSystem: UnitSystem): string {
@@ -11,8 +22,32 @@ export function formatMarker(distanceM: number, unitSystem: UnitSystem): string 
 }
 
 /** "mi 12–48.5" */
-export function formatSectionRange({ startM, endM }: RouteSection, unitSystem: UnitSystem): string {
+function formatSectionRange({ startM, endM }: RouteSection, unitSystem: UnitSystem): string {
   return `${DISTANCE_UNITS[unitSystem].symbol} ${formatMarker(startM, unitSystem)}–${formatMarker(endM, unitSystem)}`;
+}
+
+/** Returns undefined if the trail has been shortened past `range` since that was stored. */
+export function sliceSection(
+  place: Place,
+  range: RouteSection,
+  unitSystem: UnitSystem,
+): SelectedSection | undefined {
+  const { id, name, geometry, trail } = place;
+  if (!trail || range.startM >= trail.lengthM) return undefined;
+  const { lines, lengthM, gainM, profile } = sliceRoute(
+    { ...trail, name, trailId: id, lines: getRouteLines(geometry), waypoints: [] },
+    range,
+  );
+  return {
+    range,
+    label: formatSectionRange(range, unitSystem),
+    lines,
+    place: {
+      ...place,
+      geometry: { type: 'MultiLineString', coordinates: lines },
+      trail: { ...trail, lengthM, gainM, profile },
+    },
+  };
 }
 
 /** A comma groups thousands before 3 digits, and is otherwise a decimal keypad's separator. */

@@ -7,7 +7,7 @@ import type { Waypoint, WaypointCategory } from '../types';
 /** A longer stretch without a listed source is reported as missing data, not as a water carry. */
 const MAX_WATER_SPACING_M = 12 * METERS_PER_MILE;
 
-export interface RouteGap {
+interface RouteGap {
   type: 'gap';
   distanceM: number;
   /** In a straight line. */
@@ -80,6 +80,12 @@ export function buildTimeline(
   return [...entries, ...stretches, ...gaps].sort(
     (first, second) => first.distanceM - second.distanceM,
   );
+}
+
+export function countWaypoints(timeline: TimelineEntry[], category: WaypointCategory): number {
+  return timeline.filter(
+    (entry) => entry.type === 'waypoint' && entry.waypoint.category === category,
+  ).length;
 }
 
 /** Keeps the entries of `categories`, or all of them when it is undefined. */

@@ -1,37 +1,37 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { type Place, toggleOption } from '@/features/places';
+import { toggleOption } from '@/features/places';
 import { Chip, ChipRow, Icon } from '@/shared/components';
+import { formatWholeNumber } from '@/shared/units';
 
 import { WAYPOINT_CATEGORIES, WAYPOINT_DISPLAY } from '../../placeDetails.config';
+import { countWaypoints, type TimelineEntry } from '../../services/timeline.service';
 import type { WaypointCategory } from '../../types';
 
 interface CategoryChipsProps {
-  place: Place;
+  timeline: TimelineEntry[];
   /** Undefined shows every category. */
   categories: WaypointCategory[] | undefined;
   onChange: (categories: WaypointCategory[] | undefined) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A chip with a count for each category of waypoint. */
+/** A chip with a count for each category of waypoint in `timeline`. */
 export function CategoryChips({
-  place,
+  timeline,
   categories,
   onChange,
   style,
 }: CategoryChipsProps): ReactNode {
-  const waypoints = place.longTrail?.waypoints ?? [];
   return (
     <ChipRow style={style}>
       {WAYPOINT_CATEGORIES.map((category) => {
         const { label, icon, tone } = WAYPOINT_DISPLAY[category];
-        const count = waypoints.filter((waypoint) => waypoint.category === category).length;
         return (
           <Chip
             key={category}
-            label={`${label} (${count})`}
+            label={`${label} (${formatWholeNumber(countWaypoints(timeline, category))})`}
             leading={<Icon name={icon} size={18} color={tone} />}
             isSelected={categories?.includes(category)}
             onPress={() => onChange(toggleOption(categories, category))}

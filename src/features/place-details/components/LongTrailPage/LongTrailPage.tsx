@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { TripReadyNotice } from '@/features/offline';
 import type { Place, Trail } from '@/features/places';
 import { Notice } from '@/shared/components';
 import { formatCount } from '@/shared/format';
+import { getRouteLines } from '@/shared/geo/measurement';
 
 import { useRouteMarker } from '../../hooks/useRouteMarker';
 import { useTimeline } from '../../hooks/useTimeline';
@@ -11,7 +11,7 @@ import { PlacePage } from '../PlacePage';
 import { SectionCard } from './SectionCard';
 import { WaypointsSection } from './WaypointsSection';
 import { useSelectedSection } from '../../hooks/useSelectedSection';
-import { overlapsSection } from '../../services/section.service';
+import { countWaypoints } from '../../services/timeline.service';
 import { PrimaryRouteActions, SecondaryRouteActions } from '../RouteActions';
 import { ElevationCard } from '../TrailPage/ElevationCard';
 import { FigureSources } from '../TrailPage/FigureSources';
@@ -20,30 +20,24 @@ import { TrailSummary } from '../TrailPage/TrailSummary';
 
 /** The page of a long trail. */
 export function LongTrailPage({ place, trail }: { place: Place; trail: Trail }): ReactNode {
-  const [marker, setMarkerDistanceM] = useRouteMarker(place);
-  const timeline = useTimeline(place);
-  const gapCount = timeline.filter(({ type }) => type === 'gap').length;
-  const [section, setSectionRange] = useSelectedSection(place, trail);
-  const sectionTimeline = timeline.filter(
-    (entry) => !section || overlapsSection(entry, section.range),
-  );
-  const waterSourceCount = sectionTimeline.filter(
-    (entry) => entry.type === 'waypoint' && entry.waypoint.category === 'water',
-  ).length;
+  const [section, setSectionRange] = useSelectedSection(place);
+  const [marker, setMarkerDistanceM] = useRouteMarker(section?.place ?? place);
+  const timeline = useTimeline(place, section?.range);
+  const gapCount = getRouteLines(place.geometry).length - 1;
   return (
     <PlacePage
       place={place}
       summary={<TrailSummary trail={trail} />}
+      section={section}
       heroMarker={marker}
       footer={<PrimaryRouteActions place={place} section={section} />}
     >
       <SectionCard
         trail={trail}
         section={section}
-        waterSourceCount={waterSourceCount}
+        waterSourceCount={countWaypoints(timeline, 'water')}
         onChange={setSectionRange}
       />
-      {section && <TripReadyNotice place={place} section={section} />}
       {gapCount > 0 && (
         <Notice
           icon="transit-connection-horizontal"
@@ -53,13 +47,16 @@ export function LongTrailPage({ place, trail }: { place: Place; trail: Trail }):
         />
       )}
       <ElevationCard
-        place={place}
-        trail={trail}
+        // The card's map frames its route only when it mounts.
+        key={section?.label}
+        place={section?.place ?? place}
+        trail={section?.place.trail ?? trail}
+        startM={section?.range.startM}
         marker={marker}
         onMarkerChange={setMarkerDistanceM}
       />
       <SecondaryRouteActions place={place} section={section} />
-      <WaypointsSection place={place} timeline={sectionTimeline} />
+      <WaypointsSection place={place} timeline={timeline} />
       <TrailRules place={place} trail={trail} />
       <FigureSources place={place} />
     </PlacePage>

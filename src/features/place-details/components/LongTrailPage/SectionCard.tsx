@@ -7,7 +7,7 @@ import type { RouteSection } from '@/shared/track';
 import { useUnits } from '@/shared/units';
 
 import { SectionSheet } from './SectionSheet';
-import type { SelectedSection } from '../../hooks/useSelectedSection';
+import type { SelectedSection } from '../../services/section.service';
 
 interface SectionCardProps {
   trail: Trail;
@@ -25,11 +25,12 @@ export function SectionCard({
 }: SectionCardProps): ReactNode {
   const { formatDistance, formatHeight } = useUnits();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sectionTrail = section?.place.trail;
   const figures =
-    section &&
+    sectionTrail &&
     joinDetails(
-      formatDistance(section.lengthM),
-      section.gainM !== null && `${formatHeight(section.gainM)} gain`,
+      formatDistance(sectionTrail.lengthM),
+      sectionTrail.gainM !== null && `${formatHeight(sectionTrail.gainM)} gain`,
       `${formatCount(waterSourceCount, 'water source')} listed`,
     );
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button, FormSheet, Text, TextField } from '@/shared/components';
 import type { RouteSection } from '@/shared/track';
-import { useUnits } from '@/shared/units';
+import { DISTANCE_UNITS, useUnits } from '@/shared/units';
 
 import { formatMarker, parseSection, type SectionInput } from '../../services/section.service';
 
@@ -39,7 +39,7 @@ export function SectionSheet({ lengthM, range, onSelect, onClose }: SectionSheet
       {(['start', 'end'] as const).map((field) => (
         <TextField
           key={field}
-          label={`${field === 'start' ? 'From' : 'To'} ${unitSystem === 'imperial' ? 'mile' : 'kilometer'}`}
+          label={`${field === 'start' ? 'From' : 'To'} ${DISTANCE_UNITS[unitSystem].name}`}
           inputMode="decimal"
           selectTextOnFocus
           defaultValue={initialInput[field]}

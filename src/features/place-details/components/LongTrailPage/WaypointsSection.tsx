@@ -29,7 +29,7 @@ export function WaypointsSection({ place, timeline }: WaypointsSectionProps): Re
   return (
     <Section title="Along the trail">
       <CategoryChips
-        place={place}
+        timeline={timeline}
         categories={categories}
         onChange={setCategories}
         style={styles.chips}
@@ -42,7 +42,7 @@ export function WaypointsSection({ place, timeline }: WaypointsSectionProps): Re
       </Card>
       {entries.length > PREVIEW_ENTRY_COUNT && (
         <Button
-          label="Show the whole trail"
+          label="Show all on the map"
           emphasis="outlined"
           isCompact
           onPress={() => openTimeline()}

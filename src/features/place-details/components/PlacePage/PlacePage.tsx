@@ -13,11 +13,13 @@ import { formatDay } from '@/shared/format';
 import { PlaceHeader } from './PlaceHeader';
 import { HERO_HEIGHT, PlaceHero, SUMMARY_OVERLAP } from './PlaceHero';
 import type { RouteMarker } from '../../hooks/useRouteMarker';
+import type { SelectedSection } from '../../services/section.service';
 
 const SOLID_HEADER_SCROLL_OFFSET = 130;
 
 interface PlacePageProps {
   place: Place;
+  section?: SelectedSection;
   /** By default the park and state. */
   subtitle?: string;
   /** Content of the card that overlaps the hero. It has no padding of its own. */
@@ -31,6 +33,7 @@ interface PlacePageProps {
 /** The frame of every place's page, with the parts that all kinds share. */
 export function PlacePage({
   place,
+  section,
   subtitle = formatArea(place),
   summary,
   heroMarker,
@@ -68,7 +71,7 @@ export function PlacePage({
             />
           )}
           <PlaceHazardNotice placeId={place.id} />
-          <TripReadyNotice place={place} />
+          <TripReadyNotice place={place} section={section} />
           {!place.trail && <TripDownloadButton place={place} emphasis="outlined" isCompact />}
           {children}
           {place.kind === 'campground' && <ForecastSection title="Forecast" placeId={place.id} />}

@@ -12,6 +12,8 @@ import { PlaceMapPreview } from '../PlaceMapPreview';
 interface ElevationCardProps {
   place: Place;
   trail: Trail;
+  /** Set for a section: where it starts along the long trail. */
+  startM?: number;
   marker: RouteMarker | null;
   onMarkerChange: (distanceM: number) => void;
 }
@@ -20,6 +22,7 @@ interface ElevationCardProps {
 export function ElevationCard({
   place,
   trail,
+  startM,
   marker,
   onMarkerChange,
 }: ElevationCardProps): ReactNode {
@@ -37,7 +40,7 @@ export function ElevationCard({
           </Section>
         ) : (
           <Section
-            title="Elevation"
+            title={startM === undefined ? 'Elevation' : 'Section elevation'}
             accessory={
               <Text variant="detail" color="textSecondary">
                 Starts at {formatHeight(startElevationM)}
@@ -47,6 +50,7 @@ export function ElevationCard({
             <ElevationProfile
               elevationsM={trail.profile}
               lengthM={trail.lengthM}
+              startM={startM}
               markerDistanceM={marker?.distanceM ?? null}
               onMarkerChange={onMarkerChange}
             />
