@@ -122,12 +122,18 @@ describe('hasArrived', () => {
   it('is never set by passing the end of a loop on the way to its start', () => {
     expect(walkPath(LOOP, '200,0 0,0 0,300').some(({ hasArrived }) => hasArrived)).toBe(false);
   });
+});
 
-  it('replaces the off-route state on the walk from the end to the parking lot', () => {
-    expect(walkPath(ONE_WAY, '0,0 0,1200').at(-1)).toMatchObject({
-      hasArrived: true,
-      isOffRoute: false,
-    });
+describe('isOffRoute after arrival', () => {
+  it.each([
+    ['is never set on a 200 m walk past the end', ONE_WAY, '0,0 0,1200', false],
+    ['is never set on the way back along the route', ONE_WAY, '0,0 0,1100 0,0', false],
+    ['is set on a wrong trail from the end', ONE_WAY, '0,0 0,1000 300,1000', true],
+    ['is set on a wrong turn on the way back', ONE_WAY, '0,0 0,1000 0,800 80,800', true],
+    ['is never set 800 m past the end of a round trip', OUT_AND_BACK, '0,0 0,1000 0,-800', false],
+    ['is never set 800 m past the start of a retraced route', ONE_WAY, '0,0 0,1000 0,-800', false],
+  ])('%s', (_name, route, path, expected) => {
+    expect(walkPath(route, path).some(({ isOffRoute }) => isOffRoute)).toBe(expected);
   });
 });
 

@@ -5,6 +5,8 @@ import type { RouteIndex } from './routeIndex.service';
 import { type MatcherState, matchPosition } from './routeMatcher.service';
 
 const OFF_ROUTE_DISTANCE_M = 50;
+// Allows a walk around a summit or to a parking lot, but not a descent by the wrong trail.
+const ARRIVAL_AREA_RADIUS_M = 250;
 const ON_ROUTE_DISTANCE_M = 30;
 const OFF_ROUTE_FIX_COUNT = 3;
 const ARRIVAL_DISTANCE_M = 25;
@@ -24,6 +26,8 @@ export interface Guidance {
   deviation: RouteDeviation | null;
   /** Null until the hiker has reached the route. */
   matcher: MatcherState | null;
+  /** Where the hiker first reached the route. */
+  joinPosition?: LonLat;
   offRouteFixCount: number;
   isOffRoute: boolean;
   hasArrived: boolean;
@@ -44,8 +48,8 @@ export const INITIAL_GUIDANCE: Guidance = {
 };
 
 /** Keeps the progress but forgets the deviation, which is unknown while there are no fixes. */
-export function suspendGuidance({ matcher, hasArrived }: Guidance): Guidance {
-  return { ...INITIAL_GUIDANCE, matcher, hasArrived };
+export function suspendGuidance({ matcher, joinPosition, hasArrived }: Guidance): Guidance {
+  return { ...INITIAL_GUIDANCE, matcher, joinPosition, hasArrived };
 }
 
 function detectArrival(
@@ -57,6 +61,14 @@ function detectArrival(
     lengthM - match.progressM < (hadArrived ? DEPARTURE_DISTANCE_M : ARRIVAL_DISTANCE_M) &&
     traveledM >= Math.min(lengthM / 2, MIN_TRAVEL_BEFORE_ARRIVAL_M)
   );
+}
+
+/** Returns the distance from the route beyond which a fix counts as off route. */
+function computeOffRouteDistanceM({ matcher, joinPosition, hasArrived }: Guidance): number {
+  if (!hasArrived || !matcher || !joinPosition) return OFF_ROUTE_DISTANCE_M;
+  // A hike that has ended where it began has no return leg to leave.
+  const isRoundTrip = measureDistanceM(joinPosition, matcher.stepPosition) < ARRIVAL_AREA_RADIUS_M;
+  return isRoundTrip ? Infinity : ARRIVAL_AREA_RADIUS_M;
 }
 
 /** Returns the guidance after a fix at `position`. */
@@ -71,7 +83,8 @@ export function advanceGuidance(previous: Guidance, index: RouteIndex, position:
     ? previous.matcher
     : matchPosition(previous.matcher, position, candidates, index.lengthM);
   const hasArrived = matcher !== null && detectArrival(matcher, index.lengthM, previous.hasArrived);
-  const offRouteFixCount = isFar && !hasArrived ? previous.offRouteFixCount + 1 : 0;
+  const offRouteFixCount =
+    distanceM > computeOffRouteDistanceM(previous) ? previous.offRouteFixCount + 1 : 0;
   const isOffRoute = previous.isOffRoute
     ? distanceM >= ON_ROUTE_DISTANCE_M
     : offRouteFixCount >= OFF_ROUTE_FIX_COUNT;
@@ -81,6 +94,7 @@ export function advanceGuidance(previous: Guidance, index: RouteIndex, position:
   return {
     deviation: { position, nearestRoutePosition, distanceM },
     matcher,
+    joinPosition: previous.joinPosition ?? matcher?.stepPosition,
     offRouteFixCount,
     isOffRoute,
     hasArrived,
