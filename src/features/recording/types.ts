@@ -30,4 +30,10 @@ export interface RecordedFix {
   speedMps: number | null;
 }
 
+/** The caption beside the progress bar. */
+export interface Remark {
+  text: string;
+  isWarning: boolean;
+}
+
 export type RouteReference = { placeId: string; section?: RouteSection } | { activityId: string };

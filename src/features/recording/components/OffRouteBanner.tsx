@@ -11,9 +11,9 @@ import { useCurrentTime } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 import { useUnits } from '@/shared/units';
 
+import { computeBearingToRoute, describeDeviation } from '../services/deviation.service';
 import type { RouteDeviation } from '../services/guidance.service';
 import { getRecorder } from '../services/recorder.service';
-import { computeBearingToRoute, describeDeviation } from '../services/recordingText.service';
 import { useRecordingState } from '../store/recordingStore';
 
 const STALE_FIX_AGE_MS = 60_000;

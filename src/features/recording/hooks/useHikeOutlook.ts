@@ -2,10 +2,11 @@ import { formatMinutes } from '@/shared/format';
 import { getPosition } from '@/shared/track';
 
 import type { LiveStats } from './useLiveStats';
-import { computeSunsetMs, estimateRemainingMinutes } from '../services/finishEstimate.service';
+import { computeDaylight, describeDaylightMargin } from '../services/daylight.service';
+import { estimateRemainingMinutes } from '../services/finishEstimate.service';
 import { computeFollowProgress, type FollowProgress } from '../services/followedRoute.service';
-import { describeDaylightMargin, type Remark } from '../services/recordingText.service';
 import { useRecordingState } from '../store/recordingStore';
+import type { Remark } from '../types';
 
 // Beyond this the hike includes a night, and a clock time would mislead.
 const MAX_SAME_DAY_MINUTES = 16 * 60;
@@ -23,10 +24,11 @@ interface HikeOutlook {
 export function useHikeOutlook(stats: LiveStats): HikeOutlook {
   const { route, guidance, track } = useRecordingState((state) => state);
   const fix = track.recentFixes.at(-1);
-  const sunsetMs = fix ? computeSunsetMs(getPosition(fix), stats.nowMs) : null;
+  const daylight = fix ? computeDaylight(getPosition(fix), stats.nowMs) : null;
   const progress = route && computeFollowProgress(route, guidance.matcher?.match);
-  const outlook = { progress, sunsetMs, finishMs: null, remark: null };
+  const outlook = { progress, sunsetMs: daylight?.sunsetMs ?? null, finishMs: null, remark: null };
   if (!progress || !guidance.matcher) return outlook;
+  if (guidance.hasArrived && guidance.isOffRoute) return outlook;
   if (guidance.hasArrived)
     return { ...outlook, remark: { text: 'You’ve reached the end', isWarning: false } };
 
@@ -42,7 +44,7 @@ export function useHikeOutlook(stats: LiveStats): HikeOutlook {
     };
   const finishMs =
     Math.ceil((stats.nowMs + minutes * 60_000) / FINISH_TIME_STEP_MS) * FINISH_TIME_STEP_MS;
-  const remark = sunsetMs === null ? null : describeDaylightMargin(stats.nowMs, finishMs, sunsetMs);
+  const remark = daylight && describeDaylightMargin(stats.nowMs, finishMs, daylight);
   // Without the climb, the estimate can be hours short, so it must not promise daylight.
   if (remaining.gainM === null && !remark?.isWarning)
     return {

@@ -70,14 +70,18 @@ it('follows the recorded track with Back to start', async () => {
   expect(await screen.findByText('0% · 0.3 mi to go')).toBeOnTheScreen();
 });
 
-it('promises no daylight on a route with an unknown climb', async () => {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-09-12T09:00-06:00'));
+it.each([
+  ['with an unknown climb', '09:00', [], 'Climb unknown: allow longer'],
+  ['that ends before dawn', '03:00', [2000, 2000], 'Finishing before sunrise'],
+])('promises no daylight on a hike %s', async (_name, time, profile, expectedText) => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`2026-09-12T${time}-06:00`));
   const services = createTestServices();
-  await getRecorder(services).startRecording(buildPlannedRoute(buildLine('0,0 0,5000')));
+  const route = buildPlannedRoute(buildLine('0,0 0,5000'), { profile });
+  await getRecorder(services).startRecording(route);
   await getRecorder(services).addFixes(simulateWalk(buildLine('0,0 0,10')));
   await renderApp(services, 'record');
 
-  expect(await screen.findByText('Climb unknown: allow longer')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   clock.mockRestore();
 });
 

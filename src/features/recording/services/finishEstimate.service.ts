@@ -1,7 +1,3 @@
-import { getTimes } from 'suncalc';
-
-import type { LonLat } from '@/shared/geo/coordinates';
-
 const MINUTES_PER_KM = 12;
 const CLIMB_M_PER_MINUTE = 10;
 // The standard pace counts as this many observed minutes, which steadies the first estimates.
@@ -34,9 +30,4 @@ export function estimateRemainingMinutes(
     computeStandardMinutes(remaining) *
     Math.min(Math.max(paceRatio, MIN_PACE_RATIO), MAX_PACE_RATIO)
   );
-}
-
-/** Returns the day's sunset over a flat horizon, or null in polar day or night. */
-export function computeSunsetMs([lon, lat]: LonLat, nowMs: number): number | null {
-  return getTimes(new Date(nowMs), lat, lon).sunset?.getTime() ?? null;
 }

@@ -135,6 +135,15 @@ describe('saveRecording', () => {
     ).toMatchObject({ durationS: 100, distanceM: expect.closeTo(110, -2) });
   });
 
+  it('saves the hike if the location task cannot be stopped', async () => {
+    const services = await startRecording();
+    await deliverFixes(services, FIXES);
+    jest.spyOn(services.backgroundLocation, 'stopUpdates').mockRejectedValue(new Error('no task'));
+    await saveRecording(services, DRAFT);
+
+    expect(await listActivities(services.database)).toMatchObject([DRAFT]);
+  });
+
   it('keeps the recording if the activity cannot be stored', async () => {
     const services = await startRecording();
     await deliverFixes(services, FIXES);

@@ -7,6 +7,7 @@ import { type LocationFix, scopeToServices, type Services } from '@/shared/servi
 import { getPosition, type PlannedRoute, type TrackSegment } from '@/shared/track';
 
 import { ClockOffsetDetector } from './clockOffset.service';
+import { describeDeviation } from './deviation.service';
 import { FixLog } from './fixLog.service';
 import { prepareRoute } from './followedRoute.service';
 import {
@@ -17,7 +18,6 @@ import {
 } from './guidance.service';
 import {
   deleteRecording,
-  insertFixes,
   readFixPage,
   readRecording,
   type StoredRecording,
@@ -32,13 +32,10 @@ import {
   postponeInterruption,
   validateFix,
 } from './recordingRules.service';
-import { describeDeviation } from './recordingText.service';
 import { listSegments } from './trackFilter.service';
+import { WriteBuffer } from './writeBuffer.service';
 import { getRecordingStore, IDLE_STATE, type RecordingState } from '../store/recordingStore';
 import type { RecordedFix, Recording } from '../types';
-
-// Bounds the work of each failed attempt while the disk stays full.
-const MAX_FIXES_PER_TRANSACTION = 100;
 
 /**
  * The state machine of the hike in progress, shared by the screens and the background task.
@@ -51,8 +48,7 @@ class Recorder {
   private isLoaded = false;
   private hasCheckedForInterruption = false;
   private fixLog = new FixLog();
-  private unwrittenFixes: RecordedFix[] = [];
-  private unwrittenChanges: Partial<StoredRecording> = {};
+  private writeBuffer = new WriteBuffer();
 
   constructor(private readonly services: Services) {}
 
@@ -110,7 +106,7 @@ class Recorder {
   setRoute(route: PlannedRoute | null): Promise<void> {
     return this.updateRecording(async (recording) => {
       this.setState({ route: route && prepareRoute(route) });
-      this.unwrittenChanges.route = route;
+      this.writeBuffer.addChanges({ route });
       this.applyChanges({
         recording: { ...recording, followTrailId: route?.trailId ?? recording.followTrailId },
       });
@@ -141,31 +137,9 @@ class Recorder {
     const deliveredAtMs = Date.now();
     return this.runOperation(async () => {
       const batch = this.convertToPhoneTime(deliveredBatch, deliveredAtMs);
-      // When the system restarts the task by itself, recording continues after the gap.
-      const restartMs = batch
-        .filter(({ timestampMs }) => timestampMs > this.fixLog.getLastTimestampMs())
-        .reduce((minMs, { timestampMs }) => Math.min(minMs, timestampMs), Date.now());
-      const interruptedRecording = this.checkForInterruption(restartMs);
-      if (interruptedRecording)
-        this.applyChanges({ recording: openInterval(interruptedRecording, restartMs) });
-      else if (this.state.recording?.interruptedAtMs)
-        this.applyChanges({ recording: postponeInterruption(this.state.recording, batch) });
-
-      const { recording, route, guidance } = this.state;
-      if (!isRecording(recording)) await this.services.backgroundLocation.stopUpdates();
-      if (!recording) return;
-
-      const fixes = batch.flatMap((fix) => validateFix(fix, recording, Date.now()) ?? []);
-      this.unwrittenFixes = this.unwrittenFixes.concat(fixes);
-      const positions = this.fixLog.addFixes(fixes).map(getPosition);
-      this.setState({ track: this.fixLog.track });
-      if (route && isRecording(recording))
-        this.updateGuidance(
-          positions.reduce(
-            (previous, position) => advanceGuidance(previous, route.index, position),
-            guidance,
-          ),
-        );
+      this.adjustIntervals(batch);
+      this.recordFixes(batch);
+      if (!isRecording(this.state.recording)) await this.services.backgroundLocation.stopUpdates();
     });
   }
 
@@ -177,7 +151,8 @@ class Recorder {
       segments: TrackSegment[],
     ) => Promise<Result>,
   ): Promise<Result> {
-    await this.pauseRecording();
+    // A task that fails to stop must not block the save; `addFixes` stops it with the next batch.
+    await this.pauseRecording().catch(() => undefined);
     return this.runOperation(async () => {
       const { recording, track } = this.state;
       if (!recording) throw new Error('finishRecording requires a recording in progress');
@@ -186,7 +161,7 @@ class Recorder {
         return saveTrack(transaction, recording, listSegments(track.lastNode));
       });
       this.fixLog = new FixLog();
-      this.clearUnwritten();
+      this.writeBuffer = new WriteBuffer();
       this.setState(IDLE_STATE);
       return result;
     });
@@ -205,7 +180,7 @@ class Recorder {
   }
 
   private applyChanges(changes: Partial<Omit<StoredRecording, 'route'>>): void {
-    Object.assign(this.unwrittenChanges, changes);
+    this.writeBuffer.addChanges(changes);
     this.setState(changes);
   }
 
@@ -215,7 +190,7 @@ class Recorder {
       try {
         return await operation();
       } finally {
-        await this.writeChanges();
+        await this.flushWriteBuffer();
       }
     });
   }
@@ -258,6 +233,35 @@ class Recorder {
     return batch.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - clockOffsetMs }));
   }
 
+  /** Makes the intervals cover `batch` where an interruption would otherwise exclude it. */
+  private adjustIntervals(batch: LocationFix[]): void {
+    const restartMs = batch
+      .filter(({ timestampMs }) => timestampMs > this.fixLog.getLastTimestampMs())
+      .reduce((minMs, { timestampMs }) => Math.min(minMs, timestampMs), Date.now());
+    const interruptedRecording = this.checkForInterruption(restartMs);
+    // When the system restarts the task by itself, recording continues after the gap.
+    if (interruptedRecording)
+      this.applyChanges({ recording: openInterval(interruptedRecording, restartMs) });
+    else if (this.state.recording?.interruptedAtMs)
+      this.applyChanges({ recording: postponeInterruption(this.state.recording, batch) });
+  }
+
+  private recordFixes(batch: LocationFix[]): void {
+    const { recording, route, guidance } = this.state;
+    if (!recording) return;
+    const fixes = batch.flatMap((fix) => validateFix(fix, recording, Date.now()) ?? []);
+    this.writeBuffer.addFixes(fixes);
+    const positions = this.fixLog.addFixes(fixes).map(getPosition);
+    this.setState({ track: this.fixLog.track });
+    if (route && isRecording(recording))
+      this.updateGuidance(
+        positions.reduce(
+          (previous, position) => advanceGuidance(previous, route.index, position),
+          guidance,
+        ),
+      );
+  }
+
   /**
    * Once per process: pauses and returns the recording if its fixes ended long before `activeMs`,
    * the time from which the location task is known to be active.
@@ -294,26 +298,12 @@ class Recorder {
     request.catch((error: unknown) => console.warn('Off-route alert failed', error));
   }
 
-  private async writeChanges(): Promise<void> {
-    if (this.unwrittenFixes.length === 0 && Object.keys(this.unwrittenChanges).length === 0) return;
-    try {
-      do {
-        await this.services.database.runTransaction(async (transaction) => {
-          await insertFixes(transaction, this.unwrittenFixes.slice(0, MAX_FIXES_PER_TRANSACTION));
-          await writeRecording(transaction, this.unwrittenChanges);
-        });
-        this.unwrittenFixes.splice(0, MAX_FIXES_PER_TRANSACTION);
-      } while (this.unwrittenFixes.length > 0);
-      this.clearUnwritten();
-    } catch {
-      this.setState({ hasWriteFailed: true });
-    }
-  }
-
-  private clearUnwritten(): void {
-    this.unwrittenFixes = [];
-    this.unwrittenChanges = {};
-    this.setState({ hasWriteFailed: false });
+  private async flushWriteBuffer(): Promise<void> {
+    const hasWriteFailed = await this.writeBuffer.flushTo(this.services.database).then(
+      () => false,
+      () => true,
+    );
+    this.setState({ hasWriteFailed });
   }
 }
 

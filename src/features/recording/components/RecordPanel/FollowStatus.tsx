@@ -7,7 +7,7 @@ import { useUnits } from '@/shared/units';
 
 import { PanelText } from './PanelText';
 import type { FollowProgress } from '../../services/followedRoute.service';
-import type { Remark } from '../../services/recordingText.service';
+import type { Remark } from '../../types';
 
 interface FollowStatusProps {
   progress: FollowProgress;
