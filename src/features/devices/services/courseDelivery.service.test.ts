@@ -49,6 +49,14 @@ it('queues the same course once', async () => {
   expect(await listQueuedCourses(services.database)).toHaveLength(1);
 });
 
+it('removes a queued course once it is sent directly', async () => {
+  const services = await queueCourse();
+  services.network.setConnectionType('wifi');
+  await sendRoute(services, ROUTE, PAIRED_DEVICE);
+
+  expect(await listQueuedCourses(services.database)).toEqual([]);
+});
+
 it('sends a queued course on reconnect after a restart', async () => {
   const services = createTestServices(await queueCourse());
   await startConnectionMonitor(services);

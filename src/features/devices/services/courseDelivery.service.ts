@@ -15,6 +15,7 @@ import type { PlannedRoute } from '@/shared/track';
 import { DEVICES_QUERY_KEY } from '../devices.config';
 import { buildCourse, type Course } from './course.service';
 import {
+  deleteIdenticalCourse,
   deleteQueuedCourse,
   enqueueCourse,
   listQueuedCourses,
@@ -43,7 +44,11 @@ export async function sendRoute(
 ): Promise<SendOutcome> {
   const course = buildCourse(route, device.maxPointCount);
   const status = await services.deviceSync.sendCourse(device, course.gpx, method);
-  if (status !== 'unreachable') return { device, course, status };
+  if (status !== 'unreachable') {
+    await deleteIdenticalCourse(services.database, device.id, course.gpx);
+    await refreshDevices(services);
+    return { device, course, status };
+  }
   const queuedCourseId = await services.database.runTransaction((transaction) =>
     enqueueCourse(transaction, device.id, route.name, course.gpx),
   );
@@ -62,7 +67,8 @@ export function sendQueuedCourses(services: Services): Promise<void> {
       if (hasFailed || !device) continue;
       const status = await deviceSync.sendCourse(device, gpx).catch(() => 'failed' as const);
       if (status === 'unreachable') continue;
-      await (status === 'failed' ? markCourseFailed : deleteQueuedCourse)(database, id);
+      if (status === 'failed') await markCourseFailed(database, id);
+      else await deleteQueuedCourse(database, id);
       const verb = { sent: 'Sent', handed_over: 'Handed', failed: 'Couldn’t send' }[status];
       getToastStore(services)
         .getState()

@@ -25,6 +25,17 @@ export async function listQueuedCourses(executor: SqlExecutor): Promise<QueuedCo
   }));
 }
 
+export async function deleteIdenticalCourse(
+  executor: SqlExecutor,
+  deviceId: string,
+  { content }: GpxFile,
+): Promise<void> {
+  await executor.execute('DELETE FROM queued_courses WHERE device_id = ? AND content = ?', [
+    deviceId,
+    content,
+  ]);
+}
+
 /** Replaces an identical course for the same device, and returns the new entry's id. */
 export async function enqueueCourse(
   transaction: SqlExecutor,
@@ -32,10 +43,7 @@ export async function enqueueCourse(
   routeName: string,
   gpx: GpxFile,
 ): Promise<number> {
-  await transaction.execute('DELETE FROM queued_courses WHERE device_id = ? AND content = ?', [
-    deviceId,
-    gpx.content,
-  ]);
+  await deleteIdenticalCourse(transaction, deviceId, gpx);
   const [row] = await transaction.execute<{ id: number }>(
     'INSERT INTO queued_courses (device_id, route_name, file_name, content) VALUES (?, ?, ?, ?) RETURNING id',
     [deviceId, routeName, gpx.fileName, gpx.content],
