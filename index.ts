@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
-import { getRecorder } from '@/features/recording';
 import { defineLocationTask } from '@/platform/backgroundLocation';
 import { createPhoneServices } from '@/platform/createPhoneServices';
+import { createLocationTaskHandler } from '@/startup/locationTask';
 
 const services = createPhoneServices();
 
-defineLocationTask((fixes) => getRecorder(services).addFixes(fixes));
+defineLocationTask(createLocationTaskHandler(services));
 registerRootComponent(() => createElement(App, { services }));

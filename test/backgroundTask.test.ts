@@ -27,11 +27,11 @@ jest.requireActual('../index');
 const [taskName, runTask] = jest.mocked(defineTask).mock.calls[0]!;
 
 it('saves the points of 10 minutes with the screen locked', async () => {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(START_TIME_MS);
+  jest.useFakeTimers({ now: START_TIME_MS });
   await getRecorder(foregroundServices).startRecording(null);
 
   for (const { lon, lat, timestampMs } of simulateWalk(buildLine('0,0 0,720'))) {
-    clock.mockReturnValue(timestampMs);
+    jest.setSystemTime(timestampMs);
     const coords = {
       longitude: lon,
       latitude: lat,

@@ -4,10 +4,10 @@ import { registerDevMenuItems } from 'expo-dev-client';
 import { createElement } from 'react';
 
 import { App } from '@/App';
-import { getRecorder } from '@/features/recording';
 import { defineLocationTask } from '@/platform/backgroundLocation';
 import { createPhoneServices } from '@/platform/createPhoneServices';
 import type { Services } from '@/shared/services';
+import { createLocationTaskHandler } from '@/startup/locationTask';
 import { createFakeDeviceSync } from '@test/fakeDeviceSync';
 
 import { createFakeNotifier } from '../fakes/fakeNotifier';
@@ -23,5 +23,5 @@ const services: Services = {
 void registerDevMenuItems([
   { name: 'Send a test message', callback: () => notifier.emitTestMessage() },
 ]);
-defineLocationTask((fixes) => getRecorder(services).addFixes(fixes));
+defineLocationTask(createLocationTaskHandler(services));
 registerRootComponent(() => createElement(App, { services }));

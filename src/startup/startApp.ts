@@ -5,7 +5,6 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync as loadFonts } from 'expo-font';
 
-import { startSession } from '@/features/auth';
 import { startBookmarkDownloads } from '@/features/bookmarks';
 import { startCourseQueue } from '@/features/devices';
 import { installBundledMap, loadHomeCamera, startPrimaryMapRetry } from '@/features/map';
@@ -13,10 +12,10 @@ import { startDownloads, startPlaceIndexRefresh } from '@/features/offline';
 import { getRecorder } from '@/features/recording';
 import { startQueryRefresh } from '@/shared/api';
 import { startUserLocationWatch } from '@/shared/location/userLocationStore';
-import { startConnectionMonitor } from '@/shared/network/connectionStore';
 import { loadPreferences } from '@/shared/preferences/preferencesStore';
 import type { Services, Unsubscribe } from '@/shared/services';
-import { startSync } from '@/shared/sync';
+
+import { acquireSync } from './acquireSync';
 
 /** Loads what the first screen needs and starts background work. It never waits for the network. */
 export async function startApp(services: Services): Promise<Unsubscribe> {
@@ -35,15 +34,13 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
   ]);
   await getRecorder(services).restoreRecording();
   const stopCallbacks = [
-    await startConnectionMonitor(services),
+    await acquireSync(services),
     await startUserLocationWatch(services),
     startQueryRefresh(services),
     startPrimaryMapRetry(services),
     await startDownloads(services),
     startPlaceIndexRefresh(services),
     startCourseQueue(services),
-    await startSession(services),
-    startSync(services),
     startBookmarkDownloads(services),
   ];
   return () => stopCallbacks.forEach((stop) => stop());

@@ -2,6 +2,8 @@ import type { CheckIn, LiveShare, MessengerKind } from './types';
 
 export const MAX_MESSAGE_LENGTH = 140;
 export const QUICK_MESSAGES = ['All good', 'At the top', 'Heading back', 'Running late'];
+export const UNSENT_CHANGE_MESSAGE =
+  'It will be sent when you have signal and Tarnway is open or recording.';
 
 export const MESSENGERS: Record<MessengerKind, { name: string; fieldLabel: string; hint: string }> =
   {

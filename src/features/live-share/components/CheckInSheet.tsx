@@ -12,8 +12,7 @@ import { useServices } from '@/shared/services';
 import { useUnits } from '@/shared/units';
 
 import { MAX_MESSAGE_LENGTH, QUICK_MESSAGES } from '../liveShare.config';
-import { sendCheckIn } from '../services/checkIn.service';
-import { buildCheckIn } from '../services/sharePlan.service';
+import { buildCheckIn, sendCheckIn } from '../services/checkIn.service';
 
 /** Sends the user's position and a short message to their followers. */
 export function CheckInSheet({
@@ -49,6 +48,7 @@ export function CheckInSheet({
   );
 }
 
+/** Holds the text itself, because a prop reaches the sheet's portal one render late. */
 function MessageField({ onChange }: { onChange: (message: string) => void }): ReactNode {
   const [message, setMessage] = useState('');
   const handleChange = (text: string): void => {

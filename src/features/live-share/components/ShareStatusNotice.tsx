@@ -4,6 +4,7 @@ import { Notice } from '@/shared/components';
 import { useCurrentTime } from '@/shared/hooks';
 import { RejectionNotice } from '@/shared/sync';
 
+import { UNSENT_CHANGE_MESSAGE } from '../liveShare.config';
 import type { LiveShare } from '../types';
 
 /** Says what followers can and cannot see now. */
@@ -25,7 +26,7 @@ export function ShareStatusNotice({ share }: { share: LiveShare }): ReactNode {
         icon="cloud-upload-outline"
         tone="caution"
         title="Followers can’t see your new time yet"
-        message="It will be sent when you have signal and Tarnway is open."
+        message={UNSENT_CHANGE_MESSAGE}
       />
     );
   if (isLate)

@@ -3,8 +3,27 @@ import { randomUUID } from 'expo-crypto';
 import { getToastStore } from '@/shared/components';
 import { playSuccessHaptic } from '@/shared/haptics';
 import { isOnline } from '@/shared/network/connectionStore';
-import type { Services } from '@/shared/services';
+import type { LocationFix, Services } from '@/shared/services';
 import { getSyncStore, type RecordData, saveMutations } from '@/shared/sync';
+
+import { UNSENT_CHANGE_MESSAGE } from '../liveShare.config';
+
+export function buildCheckIn(
+  shareId: string,
+  message: string,
+  fix: LocationFix | null,
+): RecordData<'checkIn'> {
+  return {
+    shareId,
+    message: message.trim(),
+    source: 'phone',
+    kind: 'check_in',
+    point: fix && { type: 'Point', coordinates: [fix.lon, fix.lat] },
+    accuracyM: fix?.accuracyM ?? null,
+    locatedAt: fix && new Date(fix.timestampMs).toISOString(),
+    at: new Date().toISOString(),
+  };
+}
 
 /** Queues a check-in, and tells the user that followers can see it only once the server has it. */
 export async function sendCheckIn(
@@ -17,7 +36,7 @@ export async function sendCheckIn(
   showToast({
     message: isOnline(services)
       ? 'Sending. Followers can’t see this check-in yet.'
-      : 'Followers can’t see this check-in yet. It will be sent when you have signal and Tarnway is open.',
+      : `Followers can’t see this check-in yet. ${UNSENT_CHANGE_MESSAGE}`,
   });
   const unsubscribe = getSyncStore(services).subscribe(({ lastSentEntry }) => {
     if (lastSentEntry?.id !== id) return;

@@ -3,8 +3,6 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { formatDayAndTime } from '@/shared/format';
-import type { LocationFix } from '@/shared/services';
-import type { RecordData } from '@/shared/sync';
 
 import type { LiveShare, SharedRoute } from '../types';
 
@@ -46,23 +44,6 @@ export function buildPlannedRoute(route: SharedRoute | null): LiveShare['planned
       geometry = simplify(geometry, { tolerance });
   }
   return coordinates.length > 0 ? geometry : null;
-}
-
-export function buildCheckIn(
-  shareId: string,
-  message: string,
-  fix: LocationFix | null,
-): RecordData<'checkIn'> {
-  return {
-    shareId,
-    message: message.trim(),
-    source: 'phone',
-    kind: 'check_in',
-    point: fix && { type: 'Point', coordinates: [fix.lon, fix.lat] },
-    accuracyM: fix?.accuracyM ?? null,
-    locatedAt: fix && new Date(fix.timestampMs).toISOString(),
-    at: new Date().toISOString(),
-  };
 }
 
 export function formatInvitation({ title, expectedReturn, url }: LiveShare): string {
