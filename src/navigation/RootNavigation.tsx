@@ -4,17 +4,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { SignInSheetHost } from '@/features/auth';
 import { HomeScreen } from '@/features/home';
+import { InterruptionPrompt, RecordScreen } from '@/features/recording';
+import { SavedScreen } from '@/features/saved';
 import { SearchScreen } from '@/features/search';
+import { MoreScreen } from '@/features/settings';
 import { ConfirmDialogHost, ToastHost } from '@/shared/components';
 import { useColorScheme } from '@/shared/design';
 import { buildNavigationTheme } from '@/shared/design/libraryThemes';
 
-import { AccountListeners, accountScreens, accountTabs } from './accountScreens';
-import { catalogueScreens } from './catalogueScreens';
-import { offlineScreens } from './offlineScreens';
+import { AccountListeners } from './AccountListeners';
+import { stackScreens } from './stackScreens';
 import { TabBar } from './TabBar';
-import { TrackListeners, trackScreens, trackTabs } from './trackScreens';
 
 const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
@@ -22,8 +24,9 @@ const Tabs = createBottomTabNavigator({
   screens: {
     Map: { screen: HomeScreen, linking: '' },
     Search: { screen: SearchScreen, linking: 'search' },
-    ...trackTabs,
-    ...accountTabs,
+    Record: { screen: RecordScreen, linking: 'record' },
+    Saved: { screen: SavedScreen, linking: 'saved' },
+    More: { screen: MoreScreen, linking: 'more' },
   },
 });
 
@@ -34,13 +37,14 @@ const RootStack = createNativeStackNavigator({
     // This host is inside the navigation container, so sheets and dialogs can navigate.
     <Portal.Host>
       {children}
-      <TrackListeners />
       <AccountListeners />
+      <InterruptionPrompt />
+      <SignInSheetHost />
       <ToastHost />
       <ConfirmDialogHost />
     </Portal.Host>
   ),
-  screens: { Tabs, ...catalogueScreens, ...offlineScreens, ...trackScreens, ...accountScreens },
+  screens: { Tabs, ...stackScreens },
 });
 
 type RootStackType = typeof RootStack;
@@ -52,12 +56,13 @@ declare module '@react-navigation/core' {
 
 const Navigation = createStaticNavigation(RootStack);
 
-/** Every screen of the app. Only those with a `linking` path can be opened by a link. */
+/** Every screen of the app. */
 export function RootNavigation(): ReactNode {
   return (
     <Navigation
       theme={buildNavigationTheme(useColorScheme())}
-      linking={{ enabled: true, prefixes: ['tarnway://'] }}
+      // `initialRouteName` puts the tabs under a screen that a link launches the app on.
+      linking={{ enabled: true, prefixes: ['tarnway://'], config: { initialRouteName: 'Tabs' } }}
     />
   );
 }

@@ -38,12 +38,16 @@ function TabList({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         const isSelected = index === state.index;
         const color = isSelected ? 'primaryPressed' : 'textSecondary';
         const icon = TAB_ICONS[name]?.[isSelected ? 'selected' : 'normal'];
+        const handlePress = (): void => {
+          navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+          if (!isSelected) navigation.navigate(name);
+        };
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={handlePress}
             style={styles.tab}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -40,6 +41,7 @@ export function ResultList({ kind, queryText, origin, onKindChange }: ResultList
   });
   const { data: count } = usePlaceCount(criteria);
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [queryText, filters, origin.isUser]);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { saveMutations } from '@/shared/sync';
+import { getSessionStore, saveMutations } from '@/shared/sync';
 import {
   buildMapCreation,
   createSignedInServices,
@@ -87,6 +87,32 @@ it('opens a dismissible sign-in on a 401', async () => {
   await pressButton('Close');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it('asks before discarding a drawn area after the session has ended', async () => {
+  const { services } = await createSignedInServices();
+  await renderApp(services, 'my-maps');
+  await act(() => saveMutations(services, buildMapCreation()));
+  await pressButton(/Nothing marked yet/);
+  await pressButton('Draw area');
+  fireEvent(screen.getByTestId('map'), 'press', { position: [-110, 43], features: [] });
+  act(() => getSessionStore(services).setState({ session: null }));
+  await screen.findByText('Sign in to open this map');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('What you drew hasn’t been saved.')).toBeOnTheScreen();
+});
+
+it('says that the length of a bookmarked trail is one way', async () => {
+  const { services } = await createSignedInServices();
+  await renderPlace(services);
+  await pressButton('Bookmark Granite Ridge');
+  await pressButton('Back');
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
+
+  expect(await screen.findByText('1.4 mi one way')).toBeOnTheScreen();
 });
 
 it('opens the subject of a notifier message', async () => {
