@@ -8,13 +8,14 @@ import { formatClockTime } from '@/shared/format';
 import { FEED_DISPLAY } from '../hazards.config';
 import type { HazardLayers } from '../hooks/useHazardLayers';
 
-/** The radar's time and play button, and a note for each layer that is empty because it failed. */
+/** The radar's time and play button, and a note for each layer that is on but has no data. */
 export function HazardLayerNotes({
   layers,
   radarTime,
   isRadarPlaying,
   setIsRadarPlaying,
 }: HazardLayers): ReactNode {
+  const loadingLayers = layers.filter(({ state }) => state === 'loading');
   const failedLayers = layers.filter(
     ({ state }) => state === 'unavailable' || state === 'needsConnection',
   );
@@ -33,6 +34,13 @@ export function HazardLayerNotes({
           />
         </Touchable>
       )}
+      {loadingLayers.map(({ name }) => (
+        <MapNote
+          key={name}
+          icon="progress-clock"
+          label={`Checking ${FEED_DISPLAY[name].title.toLowerCase()}…`}
+        />
+      ))}
       {failedLayers.map(({ name }) => (
         <MapNote
           key={name}

@@ -121,3 +121,13 @@ it('notes an overlay that could not be loaded', async () => {
 
   expect(await screen.findByText('Couldn’t check wildfires')).toBeOnTheScreen();
 });
+
+it('notes an overlay that is still loading', async () => {
+  const services = createTestServices();
+  services.api.onGet('/hazards/').reply(() => new Promise(() => undefined));
+  await updatePreferences(services, { hasWildfires: true });
+
+  await renderApp(services);
+
+  expect(await screen.findByText('Checking wildfires…')).toBeOnTheScreen();
+});
