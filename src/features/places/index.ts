@@ -22,6 +22,8 @@ export {
   formatArea,
   formatDistanceAway,
   formatKeyFacts,
+  formatLowestPrice,
+  formatRouteLength,
 } from './services/placeText.service';
 export { usePlaceFilters } from './store/placeFiltersStore';
 export type * from './types';

@@ -24,11 +24,4 @@ export type PlaceFilters = TrailFilters & CampgroundFilters;
 export type FilterableKind = Extract<PlaceKind, 'trail' | 'campground'>;
 
 /** Requirements on a campsite. An unknown fact meets none of them. */
-export interface SiteFilter {
-  kind?: 'tent' | 'rv';
-  hookups?: ('electric' | 'water' | 'sewer')[];
-  minVehicleFt?: number;
-  shade?: boolean;
-  petsAllowed?: boolean;
-  waterAvailable?: boolean;
-}
+export type SiteFilter = Schemas['SiteFilter'];

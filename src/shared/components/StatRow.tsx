@@ -4,13 +4,32 @@ import { View } from 'react-native';
 import { createThemedStyles, spacing } from '../design';
 import { Text } from './Text';
 
-export interface Stat {
+interface Stat {
   label: string;
   /** Formatted, such as "14.2 mi". Null is shown as "Not listed". */
   value: string | null;
 }
 
 const MAX_FONT_SCALE = 1.35;
+
+function renderValue(value: string | null): ReactNode {
+  if (value === null)
+    return (
+      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        Not listed
+      </Text>
+    );
+  if (!/\d/.test(value)) return value;
+  return value.split(/(\$?\d[\d.,:]*)/).map((part, index) =>
+    /\d/.test(part) ? (
+      part
+    ) : (
+      <Text key={index} variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {part}
+      </Text>
+    ),
+  );
+}
 
 /** Figures side by side with dividers. Units are set smaller than digits. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
@@ -25,20 +44,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.centered}
           >
-            {(value ?? 'Not listed').split(/(\$?\d[\d.,:]*)/).map((part, partIndex) =>
-              /\d/.test(part) ? (
-                part
-              ) : (
-                <Text
-                  key={partIndex}
-                  variant="label"
-                  color={value === null ? 'textSecondary' : 'text'}
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                >
-                  {part}
-                </Text>
-              ),
-            )}
+            {renderValue(value)}
           </Text>
           <Text
             variant="caption"

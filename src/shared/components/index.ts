@@ -4,6 +4,7 @@ export * from './Button';
 export * from './ButtonRow';
 export * from './Card';
 export * from './CardList';
+export * from './CardRow';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './DateTimeField';

@@ -1,3 +1,4 @@
+import type { LonLat } from '../geo/coordinates';
 import { formatWholeNumber } from '../units/units';
 
 /** "1 trail", "1,204 trails" */
@@ -19,7 +20,16 @@ export function formatByteSize(sizeBytes: number): string {
   return `${Number((sizeBytes / 1e9).toFixed(1))} GB`;
 }
 
+/** "37.73234, -119.52014": latitude first, to about a meter. */
+export function formatPosition([lon, lat]: LonLat): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
 /** Joins the present parts with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
 }

@@ -2,21 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DifficultyMark, formatArea, PlacePicture } from '@/features/places';
+import {
+  DifficultyMark,
+  formatArea,
+  formatLowestPrice,
+  formatRouteLength,
+  PlacePicture,
+} from '@/features/places';
 import { Card, Text, Touchable } from '@/shared/components';
 import { spacing } from '@/shared/design';
-import { formatCount, formatPrice, joinDetails } from '@/shared/format';
+import { formatCount, joinDetails } from '@/shared/format';
 import { type LocalRecord, SyncBadge } from '@/shared/sync';
 import { useUnits } from '@/shared/units';
 
 /** A small card of a bookmarked place. */
 export function BookmarkTile({ bookmark }: { bookmark: LocalRecord<'bookmark'> }): ReactNode {
   const navigation = useNavigation();
-  const { formatDistance } = useUnits();
+  const units = useUnits();
   const { place } = bookmark;
   const figures = joinDetails(
-    place.lengthM !== null && formatDistance(place.lengthM),
-    place.priceUsd !== null && formatPrice(place.priceUsd),
+    formatRouteLength(place, units),
+    place.priceUsd !== null && formatLowestPrice(place.priceUsd),
     place.siteCount ? formatCount(place.siteCount, 'site') : null,
   );
   return (

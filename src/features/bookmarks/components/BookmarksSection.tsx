@@ -1,9 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SignInButton } from '@/features/auth';
-import { Button, Card, Landscape, Section, Skeleton, Text, TextLink } from '@/shared/components';
+import {
+  Button,
+  Card,
+  CardRow,
+  Landscape,
+  Section,
+  Skeleton,
+  Text,
+  TextLink,
+} from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { compareByCreationTime, useRecords, useSession } from '@/shared/sync';
 
@@ -29,12 +38,7 @@ export function BookmarksSection(): ReactNode {
         />
       }
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.tiles}
-        contentContainerStyle={styles.tilesContent}
-      >
+      <CardRow>
         {[...bookmarks]
           .sort(compareByCreationTime)
           .reverse()
@@ -42,7 +46,7 @@ export function BookmarksSection(): ReactNode {
           .map((bookmark) => (
             <BookmarkTile key={bookmark.id} bookmark={bookmark} />
           ))}
-      </ScrollView>
+      </CardRow>
     </Section>
   );
 }
@@ -78,8 +82,6 @@ function NoBookmarks(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tiles: { marginHorizontal: -spacing.lg },
-  tilesContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   picture: { height: 156, overflow: 'hidden' },
   invitation: { gap: spacing.xs, padding: spacing.lg },
   explanation: { marginBottom: spacing.sm },

@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
 
-import { ListGroup, ListRow, Section, Text, Touchable } from '@/shared/components';
+import { CardRow, ListGroup, ListRow, Section, Text, Touchable } from '@/shared/components';
 import { createThemedStyles, radius, spacing } from '@/shared/design';
 import { formatCount, joinDetails } from '@/shared/format';
 import { useCanTransferLargeData } from '@/shared/network/connectionStore';
@@ -39,12 +38,7 @@ export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
           />
         </ListGroup>
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.row}
-          contentContainerStyle={styles.rowContent}
-        >
+        <CardRow>
           {shownPhotos.map((photo, index) => (
             <Touchable
               key={`${photo.url}-${index}`}
@@ -62,7 +56,7 @@ export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
               </Text>
             </Touchable>
           ))}
-        </ScrollView>
+        </CardRow>
       )}
       {openIndex !== null && (
         <PhotoViewer
@@ -80,8 +74,6 @@ export function AgencyPhotos({ title, photos }: AgencyPhotosProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   figure: { width: 272, gap: spacing.xs },
   photo: { height: 190, borderRadius: radius.lg, backgroundColor: colors.hairline },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Place } from '@/features/places';
 import { Button, type ButtonProps } from '@/shared/components';
-import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
+import { useOpenUrl } from '@/shared/hooks';
 
 import { buildDirectionsUrl } from '../services/contactLinks.service';
 

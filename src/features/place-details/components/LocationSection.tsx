@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { findFactSource, type Place, SourceCaption } from '@/features/places';
 import { Card, Section, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
+import { formatPosition } from '@/shared/format';
 
 import { DirectionsButton } from './DirectionsButton';
 import { PlaceMapPreview } from './PlaceMapPreview';
@@ -17,7 +18,7 @@ export function LocationSection({ place }: { place: Place }): ReactNode {
         <View style={styles.details}>
           <View style={styles.row}>
             <Text variant="bodyStrong" selectable>
-              {place.lat.toFixed(4)}, {place.lon.toFixed(4)}
+              {formatPosition([place.lon, place.lat])}
             </Text>
             <DirectionsButton place={place} isCompact />
           </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BookmarkButton } from '@/features/bookmarks';
 import {
@@ -10,8 +10,7 @@ import {
   type PlaceSummary,
   usePlaceSearch,
 } from '@/features/places';
-import { Section } from '@/shared/components';
-import { spacing } from '@/shared/design';
+import { CardRow, Section } from '@/shared/components';
 import { measureDistanceM } from '@/shared/geo/measurement';
 import { METERS_PER_MILE, useUnits } from '@/shared/units';
 
@@ -39,12 +38,7 @@ export function NearbyPlaces({
   if (places.length === 0) return null;
   return (
     <Section title={title}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.row}
-        contentContainerStyle={styles.rowContent}
-      >
+      <CardRow>
         {places.map((place) => (
           <CompactPlaceCard
             key={place.id}
@@ -58,13 +52,11 @@ export function NearbyPlaces({
             style={styles.card}
           />
         ))}
-      </ScrollView>
+      </CardRow>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.lg },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   card: { width: 310 },
 });

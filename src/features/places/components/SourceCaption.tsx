@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/shared/components';
+import { preventLineBreaks } from '@/shared/format';
 import { useCurrentTime } from '@/shared/hooks';
 
 import { formatSource, formatSourceWarning } from '../services/placeText.service';
@@ -19,7 +20,7 @@ export function SourceCaption({ source }: { source: FactSource | undefined }): R
         <>
           {source.checkedAt === null ? ' · ' : '\n'}
           <Text variant="captionStrong" color="caution">
-            {warning.replaceAll(' ', '\u00a0')}
+            {preventLineBreaks(warning)}
           </Text>
         </>
       )}

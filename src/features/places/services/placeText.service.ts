@@ -4,6 +4,7 @@ import {
   formatRecentDay,
   formatWalkingTime,
   joinDetails,
+  preventLineBreaks,
 } from '@/shared/format';
 import type { Units } from '@/shared/units';
 
@@ -18,17 +19,30 @@ export function formatArea({ areaName, stateCode }: Pick<Place, 'areaName' | 'st
   return [areaName, stateCode].filter(Boolean).join(', ');
 }
 
+/** "Free" or "From $26" */
+export function formatLowestPrice(priceUsd: number): string {
+  return priceUsd === 0 ? 'Free' : `From ${formatPrice(priceUsd)}`;
+}
+
+/** "14.0 mi", or "7.0 mi one way" for a trail whose return is not counted. */
+export function formatRouteLength(
+  { kind, lengthM, routeType }: PlaceSummary,
+  units: Units,
+): string | null {
+  if (lengthM === null) return null;
+  const length = units.formatDistance(lengthM);
+  return kind === 'trail' && routeType === 'one_way' ? `${length} one way` : length;
+}
+
 /** "14.0 mi · 4,913 ft gain · 7 h" or "Reservable · From $26 · 235 sites". Omits unknown facts. */
 export function formatKeyFacts(place: PlaceSummary, units: Units): string {
-  const { kind, lengthM, gainM, estMinutes, routeType, campgroundType, priceUsd, siteCount } =
-    place;
+  const { kind, gainM, estMinutes, campgroundType, priceUsd, siteCount } = place;
   return joinDetails(
-    lengthM !== null &&
-      `${units.formatDistance(lengthM)}${kind === 'trail' && routeType === 'one_way' ? ' one way' : ''}`,
+    formatRouteLength(place, units),
     gainM !== null && `${units.formatHeight(gainM)} gain`,
     kind === 'trail' && estMinutes !== null && formatWalkingTime(estMinutes),
     campgroundType && CAMPGROUND_TYPE_LABELS[campgroundType],
-    priceUsd !== null && (priceUsd === 0 ? 'Free' : `From ${formatPrice(priceUsd)}`),
+    priceUsd !== null && formatLowestPrice(priceUsd),
     siteCount ? formatCount(siteCount, 'site') : null,
   );
 }
@@ -49,7 +63,10 @@ export function findFactSource(
 
 /** "National Park Service · Checked Sep 17" */
 export function formatSource({ sourceName, checkedAt }: FactSource): string {
-  return joinDetails(sourceName, checkedAt && `Checked ${formatRecentDay(checkedAt)}`);
+  return joinDetails(
+    sourceName,
+    checkedAt && preventLineBreaks(`Checked ${formatRecentDay(checkedAt)}`),
+  );
 }
 
 /** Returns the caution for a fact that nobody has checked, or not in 30 days. */

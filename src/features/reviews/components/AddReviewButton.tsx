@@ -2,20 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useAccountAction } from '@/features/auth';
-import { Button, type ButtonProps } from '@/shared/components';
+import { Button } from '@/shared/components';
 
 import { useOwnReview } from '../hooks/useReviews';
 import type { ReviewedPlace } from '../types';
 
-interface AddReviewButtonProps extends Pick<ButtonProps, 'emphasis' | 'style'> {
-  place: ReviewedPlace;
-}
-
 /** Opens the form for the user's one review of a place. */
-export function AddReviewButton({
-  place: { id, name },
-  ...buttonProps
-}: AddReviewButtonProps): ReactNode {
+export function AddReviewButton({ place: { id, name } }: { place: ReviewedPlace }): ReactNode {
   const navigation = useNavigation();
   const runAction = useAccountAction('Sign in to write a review');
   return (
@@ -25,7 +18,6 @@ export function AddReviewButton({
       emphasis="outlined"
       isCompact
       onPress={() => runAction(() => navigation.navigate('ReviewForm', { id, name }))}
-      {...buttonProps}
     />
   );
 }

@@ -24,7 +24,7 @@ import {
   useConfirm,
 } from '@/shared/components';
 import { spacing } from '@/shared/design';
-import { useLeaveConfirmation } from '@/shared/hooks/useLeaveConfirmation';
+import { useLeaveConfirmation } from '@/shared/hooks';
 import { PhotoField, usePhotoDraft } from '@/shared/photos';
 import { useServices } from '@/shared/services';
 import {

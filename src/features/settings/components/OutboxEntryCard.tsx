@@ -40,16 +40,13 @@ export function OutboxEntryCard({ entry, isBlocked }: OutboxEntryCardProps): Rea
 
   const handleDiscard = (): void =>
     runAction(async () => {
-      const message = 'It exists only on this phone. Changes on hold for it are discarded too.';
-      if (
-        await confirm({
-          title: 'Discard this change?',
-          message,
-          confirmLabel: 'Discard change',
-          isDestructive: true,
-        })
-      )
-        await discardRejectedEntry(services, entry);
+      const isConfirmed = await confirm({
+        title: 'Discard this change?',
+        message: 'It exists only on this phone. Changes on hold for it are discarded too.',
+        confirmLabel: 'Discard change',
+        isDestructive: true,
+      });
+      if (isConfirmed) await discardRejectedEntry(services, entry);
     });
 
   return (

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Place } from '@/features/places';
+import { formatLowestPrice, type Place } from '@/features/places';
 import { NotifyButton, useIsCampgroundFull, useSiteAvailability } from '@/features/watches';
 import { Button, Text } from '@/shared/components';
-import { formatPrice } from '@/shared/format';
-import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
+import { useOpenUrl } from '@/shared/hooks';
 
 import { formatSitePrice } from '../../services/campsites.service';
 import { useSiteFilter } from '../../store/siteFilterStore';
@@ -22,7 +21,7 @@ interface BookingBarProps {
 function describeLowestPrice(priceUsd: number | null, isSitePage: boolean): [string, string] {
   if (priceUsd === null) return ['Fee not listed', 'Ask the agency'];
   if (priceUsd === 0) return ['Free', 'No nightly fee'];
-  return [`From ${formatPrice(priceUsd)}`, isSitePage ? 'at this campground' : 'a night'];
+  return [formatLowestPrice(priceUsd), isSitePage ? 'at this campground' : 'a night'];
 }
 
 /** The price and the main action: Book, Notify me when full, or else Directions. */

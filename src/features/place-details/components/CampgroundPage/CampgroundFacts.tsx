@@ -5,10 +5,11 @@ import {
   FACT_ROW_INSET,
   FactRow,
   findFactSource,
+  formatLowestPrice,
   type Place,
 } from '@/features/places';
 import { type IconName, ListGroup, Section, TextLink } from '@/shared/components';
-import { formatCount, formatPrice } from '@/shared/format';
+import { formatCount } from '@/shared/format';
 import { useUnits } from '@/shared/units';
 
 import { formatVehicleLength } from '../../services/campsites.service';
@@ -29,7 +30,7 @@ interface CampgroundFactsProps {
 
 function formatNightlyFee(priceUsd: number | null): string {
   if (priceUsd === null) return '';
-  return priceUsd === 0 ? 'Free' : `From ${formatPrice(priceUsd)} a night`;
+  return priceUsd === 0 ? 'Free' : `${formatLowestPrice(priceUsd)} a night`;
 }
 
 /** Booking, fees, season and the quick facts, each with its source. */

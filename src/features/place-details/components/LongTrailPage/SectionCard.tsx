@@ -46,7 +46,7 @@ export function SectionCard({
           icon="ray-start-end"
           tone="longtrail"
           title={section ? `Your section: ${section.label}` : 'Plan a section'}
-          subtitle={figures ?? 'Download, follow or send part of the trail'}
+          subtitle={figures ?? 'Download, follow or send a part'}
           onPress={() => setIsSheetOpen(true)}
         />
       </ListGroup>

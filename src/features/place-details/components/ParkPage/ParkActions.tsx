@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Place } from '@/features/places';
 import { Icon, type IconName, Text, Touchable } from '@/shared/components';
 import { createThemedStyles, radius, spacing } from '@/shared/design';
-import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
+import { useOpenUrl } from '@/shared/hooks';
 
 import { buildDirectionsUrl, buildPhoneUrl } from '../../services/contactLinks.service';
 import type { Park } from '../../types';

@@ -8,6 +8,7 @@ import { BookmarkButton } from '@/features/bookmarks';
 import { formatArea, formatKeyFacts, type Place, summarizePlace } from '@/features/places';
 import { IconButton, Text } from '@/shared/components';
 import { shadows, spacing, useColors } from '@/shared/design';
+import { formatPosition } from '@/shared/format';
 import { useServices } from '@/shared/services';
 import { useUnits } from '@/shared/units';
 
@@ -31,7 +32,7 @@ export function PlaceHeader({ place, isSolid }: PlaceHeaderProps): ReactNode {
       place.name,
       formatArea(place),
       formatKeyFacts(summarizePlace(place), units),
-      `${place.lat.toFixed(5)}, ${place.lon.toFixed(5)}`,
+      formatPosition([place.lon, place.lat]),
       place.agencyUrl,
     ];
     void shareSheet.shareText(lines.filter(Boolean).join('\n'));
