@@ -17,10 +17,6 @@ import { radius, shadows, spacing, useColors } from '@/shared/design';
 import { CONTIGUOUS_US_BOUNDS, type LonLat } from '@/shared/geo/coordinates';
 import { playImpactHaptic } from '@/shared/haptics';
 import { useLayoutSize } from '@/shared/hooks';
-import {
-  DISCARD_CHANGES_CONFIRMATION,
-  useLeaveConfirmation,
-} from '@/shared/hooks/useLeaveConfirmation';
 import { getUserLocationStore } from '@/shared/location/userLocationStore';
 import { type MapPress, useServices } from '@/shared/services';
 import { saveMutations } from '@/shared/sync';
@@ -30,29 +26,26 @@ import type { FeatureDetails } from './FeatureDetailsSheet';
 import { FeaturePreview } from './FeaturePreview';
 import { PanelHeader } from './PanelHeader';
 import {
-  applyPressToDraft,
   buildDraftOverlays,
   buildFeatureOverlays,
   buildHighlightOverlay,
   computeFeatureBounds,
-  findPressedUserFeature,
 } from '../services/featureOverlays.service';
+import { applyPressToDraft, findPressedUserFeature } from '../services/mapPress.service';
 import {
   convertToDraft,
   createShapeDraft,
+  hasEdits,
   placePosition,
   type ShapeDraft,
 } from '../services/shapeDraft.service';
 import type { FeatureGeometry, MapFeature } from '../types';
+import { DISCARD_SHAPE_CONFIRMATION } from '../userMaps.config';
 
 const LOCATE_ZOOM = 14;
 // A selected feature's panel can reach a little above the map's center.
 const PANEL_CLEARANCE_PX = 90;
 const ESTIMATED_PANEL_HEIGHT = 68;
-const DISCARD_SHAPE_CONFIRMATION = {
-  ...DISCARD_CHANGES_CONFIRMATION,
-  message: 'What you drew hasn’t been saved.',
-};
 
 interface MapEditorProps {
   mapId: string;
@@ -83,8 +76,6 @@ export function MapEditor({
   const [panelSize, handlePanelLayout] = useLayoutSize();
   const panelBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const selectedFeature = features.find(({ id }) => id === selectedId);
-  const hasUnsavedShape = draft !== null && draft.undoStack.length > 0;
-  useLeaveConfirmation(hasUnsavedShape, DISCARD_SHAPE_CONFIRMATION);
 
   const draftFeatureId = draft?.featureId;
   const featureOverlays = useMemo(
@@ -146,7 +137,7 @@ export function MapEditor({
       onDraftChange(createShapeDraft('Point', [mapRef.current.getCamera().center]));
   };
   const handleCancel = async (): Promise<void> => {
-    const needsConfirmation = hasUnsavedShape && draft.type === 'Polygon';
+    const needsConfirmation = draft?.type === 'Polygon' && hasEdits(draft);
     if (!needsConfirmation || (await confirm(DISCARD_SHAPE_CONFIRMATION))) onDraftChange(null);
   };
   const handleDone = (geometry: FeatureGeometry): void =>

@@ -30,8 +30,9 @@ export function MapSettingsSheet({ userMap, onClose }: MapSettingsSheetProps): R
   const confirm = useConfirm();
   const runAction = useAccountAction();
   const initialName = userMap?.name ?? '';
+  const isInitiallyShown = userMap?.isShown ?? true;
   const [name, setName] = useState(initialName);
-  const [isShown, setIsShown] = useState(userMap?.isShown ?? true);
+  const [isShown, setIsShown] = useState(isInitiallyShown);
   const fields = { name: name.trim(), isShown };
 
   async function createMap(): Promise<void> {
@@ -79,7 +80,7 @@ export function MapSettingsSheet({ userMap, onClose }: MapSettingsSheetProps): R
         isDisabled: fields.name === '',
         onPress: () => runAction(() => (userMap ? updateMap(userMap) : createMap())),
       }}
-      hasUnsavedInput={name !== initialName}
+      hasUnsavedInput={name !== initialName || isShown !== isInitiallyShown}
       onClose={onClose}
     >
       <TextField

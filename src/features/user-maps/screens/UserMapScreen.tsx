@@ -3,14 +3,16 @@ import { type ReactNode, useState } from 'react';
 
 import { SignInButton } from '@/features/auth';
 import { EmptyState, ErrorState, IconButton, Screen, Skeleton } from '@/shared/components';
+import { useLeaveConfirmation } from '@/shared/hooks';
 import { buildRecordKey, useRecords, useSession } from '@/shared/sync';
 
 import { type FeatureDetails, FeatureDetailsSheet } from '../components/FeatureDetailsSheet';
 import { FeatureList } from '../components/FeatureList';
 import { MapEditor } from '../components/MapEditor';
 import { MapSettingsSheet } from '../components/MapSettingsSheet';
-import type { ShapeDraft } from '../services/shapeDraft.service';
+import { hasEdits, type ShapeDraft } from '../services/shapeDraft.service';
 import type { MapFeature, UserMap } from '../types';
+import { DISCARD_SHAPE_CONFIRMATION } from '../userMaps.config';
 
 /** One personal map, as a map or as a list. */
 export function UserMapScreen({
@@ -27,6 +29,7 @@ export function UserMapScreen({
   const [draft, setDraft] = useState<ShapeDraft | null>(null);
   const [editedFeature, setEditedFeature] = useState<FeatureDetails | null>(null);
   const [editedMap, setEditedMap] = useState<UserMap | null>(null);
+  useLeaveConfirmation(draft !== null && hasEdits(draft), DISCARD_SHAPE_CONFIRMATION);
 
   const handleListSelection = ({ id }: MapFeature): void => {
     setSelectedId(id);

@@ -5,17 +5,10 @@ import { createPointFeature, MAP_FONTS } from '@/features/map';
 import type { Colors } from '@/shared/design';
 import type { Bounds } from '@/shared/geo/coordinates';
 import { computeBounds } from '@/shared/geo/measurement';
-import type { MapOverlay, MapPress, OverlaySource } from '@/shared/services';
+import type { MapOverlay, OverlaySource } from '@/shared/services';
 
 import type { MapFeature } from '../types';
-import {
-  convertToGeometry,
-  insertCorner,
-  listEdges,
-  placePosition,
-  type ShapeDraft,
-  toggleCornerSelection,
-} from './shapeDraft.service';
+import { convertToGeometry, listEdges, type ShapeDraft } from './shapeDraft.service';
 
 function convertToGeoJson({ id, mapId, name, geometry }: MapFeature): Feature {
   return { type: 'Feature', geometry, properties: { featureId: id, mapId, name } };
@@ -178,23 +171,4 @@ export function buildDraftOverlays(draft: ShapeDraft, colors: Colors): MapOverla
       ],
     },
   ];
-}
-
-/** A tap on a corner selects it, on an edge's handle splits the edge, and elsewhere places a point. */
-export function applyPressToDraft(draft: ShapeDraft, { position, features }: MapPress): ShapeDraft {
-  for (const { properties, point } of features) {
-    const { cornerIndex, insertionIndex } = properties;
-    if (typeof cornerIndex === 'number') return toggleCornerSelection(draft, cornerIndex);
-    if (typeof insertionIndex === 'number' && point)
-      return toggleCornerSelection(insertCorner(draft, insertionIndex, point), insertionIndex);
-  }
-  return placePosition(draft, position);
-}
-
-/** Returns the params of the `UserMap` screen for the marker or area under a press, if any. */
-export function findPressedUserFeature({
-  features,
-}: MapPress): { mapId: string; featureId: string } | undefined {
-  const properties = features.find((feature) => 'featureId' in feature.properties)?.properties;
-  return properties && { mapId: String(properties.mapId), featureId: String(properties.featureId) };
 }

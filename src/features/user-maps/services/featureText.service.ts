@@ -1,6 +1,6 @@
 import { area } from '@turf/area';
 
-import { formatCount, joinDetails } from '@/shared/format';
+import { formatCount, formatPosition, joinDetails } from '@/shared/format';
 import type { LonLat } from '@/shared/geo/coordinates';
 import {
   formatWholeNumber,
@@ -37,8 +37,7 @@ function formatSurfaceArea(areaM2: number, unitSystem: UnitSystem): string {
 /** A marker's coordinates, or an area's size. */
 export function describeGeometry(geometry: FeatureGeometry, unitSystem: UnitSystem): string {
   if (geometry.type === 'Polygon') return formatSurfaceArea(area(geometry), unitSystem);
-  const [lon, lat] = geometry.coordinates as LonLat;
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  return formatPosition(geometry.coordinates as LonLat);
 }
 
 export function getFeatureTitle({ name, geometry }: MapFeature): string {

@@ -25,6 +25,10 @@ export function convertToDraft({ id, geometry }: MapFeature): ShapeDraft {
   return { ...createShapeDraft(geometry.type, positions as LonLat[]), featureId: id };
 }
 
+export function hasEdits(draft: ShapeDraft): boolean {
+  return draft.undoStack.length > 0;
+}
+
 function replacePositions(draft: ShapeDraft, positions: LonLat[]): ShapeDraft {
   return {
     ...draft,
