@@ -35,6 +35,8 @@ import { getMapHealthStore } from '../store/mapHealthStore';
 import { MAP_PALETTES } from '../style/palette.config';
 
 const FIT_MARGIN_PX = 36;
+// Clears the column of buttons, and leaves room for a pin's label.
+const BUTTON_FIT_MARGIN_PX = 76;
 
 export interface MapCanvasHandle {
   moveCamera(changes: Partial<MapCamera>, durationMs?: number, easing?: 'linear'): void;
@@ -101,7 +103,7 @@ function MeasuredMap({
   const computeFittedCamera = (bounds: Bounds): MapCamera => ({
     ...fitCameraToBounds(bounds, size, {
       top: topInset + FIT_MARGIN_PX,
-      right: sideMarginPx,
+      right: buttons ? BUTTON_FIT_MARGIN_PX : sideMarginPx,
       bottom: bottomInset + FIT_MARGIN_PX,
       left: sideMarginPx,
     }),

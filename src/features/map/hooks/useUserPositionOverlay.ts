@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 import { useUserLocation } from '@/shared/location/userLocationStore';
 import type { MapOverlay } from '@/shared/services';
 
-import { buildDotOverlay } from '../services/overlays.service';
+import { buildUserPositionOverlay } from '../services/overlays.service';
 
 export function useUserPositionOverlay(): MapOverlay | null {
   const fix = useUserLocation((state) => state.fix);
   return useMemo(
-    () => fix && buildDotOverlay('user-position', [fix.lon, fix.lat], fix.accuracyM ?? 0),
+    () => fix && buildUserPositionOverlay([fix.lon, fix.lat], fix.accuracyM ?? 0),
     [fix],
   );
 }

@@ -9,7 +9,7 @@ import {
 import type { Size } from '@/shared/hooks';
 import type { MapCamera } from '@/shared/services';
 
-export interface Insets {
+interface Insets {
   top: number;
   right: number;
   bottom: number;

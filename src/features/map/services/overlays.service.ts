@@ -84,7 +84,8 @@ export function buildRingOverlay(id: string, position: LonLat): MapOverlay {
 }
 
 /** A blue dot, with a halo as wide as `accuracyM` on the ground. */
-export function buildDotOverlay(id: string, position: LonLat, accuracyM = 0): MapOverlay {
+export function buildUserPositionOverlay(position: LonLat, accuracyM: number): MapOverlay {
+  const id = 'user-position';
   const color = colorsByScheme.light.secondary;
   const haloRadiusPx =
     accuracyM /
