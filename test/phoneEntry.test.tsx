@@ -65,7 +65,7 @@ async function launchPhoneEntry() {
   return screen.findByTestId('native-map');
 }
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers());
 
 it('boots with no signal to the topo map of the configured server', async () => {
   const map = await launchPhoneEntry();

@@ -32,3 +32,4 @@ globalThis.Buffer = nodeBuffer;
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+afterEach(() => void jest.useRealTimers());

@@ -28,8 +28,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const services = createAccountServices(createTestServices());
 
-afterEach(() => void jest.useRealTimers());
-
 it('stores items so that they can be read while the phone is locked', async () => {
   await services.secureStore.writeItem('key', 'value');
 

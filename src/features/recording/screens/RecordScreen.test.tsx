@@ -11,11 +11,11 @@ import { getRecorder } from '../services/recorder.service';
 
 async function recordHike() {
   const services = createTestServices();
-  const startMs = Date.now() - 420_000;
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(startMs);
+  jest.useFakeTimers();
+  const fixes = simulateWalk(buildLine('0,0 0,500'));
   await getRecorder(services).startRecording(null);
-  clock.mockRestore();
-  await getRecorder(services).addFixes(simulateWalk(buildLine('0,0 0,500'), { startMs }));
+  jest.setSystemTime(fixes.at(-1)!.timestampMs);
+  await getRecorder(services).addFixes(fixes);
   return services;
 }
 
@@ -74,7 +74,7 @@ it.each([
   ['with an unknown climb', '09:00', [], 'Climb unknown: allow longer'],
   ['that ends before dawn', '03:00', [2000, 2000], 'Finishing before sunrise'],
 ])('promises no daylight on a hike %s', async (_name, time, profile, expectedText) => {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`2026-09-12T${time}-06:00`));
+  jest.useFakeTimers({ now: Date.parse(`2026-09-12T${time}-06:00`) });
   const services = createTestServices();
   const route = buildPlannedRoute(buildLine('0,0 0,5000'), { profile });
   await getRecorder(services).startRecording(route);
@@ -82,7 +82,6 @@ it.each([
   await renderApp(services, 'record');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  clock.mockRestore();
 });
 
 it('keeps Check in when little of the map is visible', async () => {
