@@ -9,7 +9,7 @@ from django.db.models import Count, QuerySet
 
 from common.geometry import Bounds
 from places.models import Place, PlaceKind
-from search.queries import SearchCriteria, find_nearest_rows
+from search.queries import SearchCriteria, find_nearest_keys
 from tiles.grid import Tile, get_tile_ranges
 from tiles.tilesets import TILESETS
 
@@ -46,7 +46,7 @@ def filter_region_places(bounds: Bounds) -> QuerySet[Place]:
         kind=PlaceKind.CAMPGROUND,
         radius_m=NEARBY_CAMP_RADIUS_M,
     )
-    camp_ids = [row["place_id"] for row in find_nearest_rows(nearby_camps)[:NEARBY_CAMP_COUNT]]
+    camp_ids = [key.place_id for key in find_nearest_keys(nearby_camps, NEARBY_CAMP_COUNT)]
     camps = Place.objects.filter(id__in=camp_ids)
     places = Place.objects.filter(geometry__intersects=Polygon.from_bbox(bounds), removed_at=None)
     place_ids = places.values("id").union(places.values("park_id"), camps.values("id"))

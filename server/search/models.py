@@ -66,8 +66,8 @@ class PlaceSummary(models.Model):
                 fields=["kind"], condition=~Q(kind=PlaceKind.TRAIL), name="summary_rare_kind"
             ),
             models.Index(fields=["difficulty", "dogs_allowed"], name="summary_difficulty"),
-            models.Index(fields=["length_m"], name="summary_length"),
-            models.Index(fields=["gain_m"], name="summary_gain"),
+            models.Index(fields=["length_m", "gain_m"], name="summary_length_gain"),
+            models.Index(fields=["gain_m", "length_m"], name="summary_gain_length"),
             models.Index(fields=["indexed_at", "place"], name="summary_indexed_at"),
             models.Index(fields=["kind"], condition=Q(accessible=True), name="summary_accessible"),
             # GeoDjango ignores `condition` if a geometry column is given in `fields`.

@@ -1,5 +1,6 @@
 """Query parameters of a search."""
 
+import math
 import re
 from typing import Any
 
@@ -8,7 +9,7 @@ from rest_framework import serializers
 
 from common.serializers import FiniteFloatField, LatitudeField, LongitudeField
 from places.models import CampgroundType, Difficulty, PlaceKind
-from search.queries import Cursor, SearchCriteria
+from search.queries import SearchCriteria, SortKey
 from search.text import tokenize_text
 
 MAX_QUERY_LENGTH = 100
@@ -30,15 +31,15 @@ LOOKUP_BY_PARAMETER = {
 
 
 @extend_schema_field(str)
-class CursorField(serializers.Field[Cursor, str, str, Any]):
-    def to_representation(self, value: Cursor) -> str:
+class CursorField(serializers.Field[SortKey, str, str, Any]):
+    def to_representation(self, value: SortKey) -> str:
         return f"{value.squared_chord!r}:{value.place_id}"
 
-    def to_internal_value(self, data: str) -> Cursor:
+    def to_internal_value(self, data: str) -> SortKey:
         match = CURSOR_PATTERN.fullmatch(data)
         if match is None:
             raise serializers.ValidationError("Must be the nextCursor of a previous page.")
-        return Cursor(float(match[1]), match[2])
+        return SortKey(float(match[1]), match[2])
 
 
 class SearchCriteriaSerializer(serializers.Serializer[Any]):
@@ -76,7 +77,7 @@ class SearchCriteriaSerializer(serializers.Serializer[Any]):
             # Unicode decomposition can lengthen a token past levenshtein's 255-character limit.
             tokens=[token[:MAX_QUERY_LENGTH] for token in tokenize_text(attrs.get("q", ""))],
             kind=attrs.get("kind"),
-            radius_m=attrs.get("radiusM"),
+            radius_m=attrs.get("radiusM", math.inf),
             lookups={
                 lookup: attrs[parameter]
                 for parameter, lookup in LOOKUP_BY_PARAMETER.items()

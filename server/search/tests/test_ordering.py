@@ -36,3 +36,18 @@ def test_tie_larger_than_window_is_ordered_by_id(api_client, index_catalogue):
     index_catalogue()
 
     assert fetch_all_ids(api_client, {}) == sorted(place.id for place in places)
+
+
+@pytest.mark.parametrize("match_interval", [5, 100], ids=["wider window", "whole table"])
+def test_matches_beyond_first_window_are_found(api_client, index_catalogue, match_interval):
+    places = Place.objects.bulk_create(
+        PlaceFactory.build(
+            lon=-110 + index / 100, name="Ridge" if index % match_interval else "Lake"
+        )
+        for index in range(400)
+    )
+    index_catalogue()
+
+    actual_ids = fetch_all_ids(api_client, {"q": "lake", "lon": -110, "lat": 37.73})
+
+    assert actual_ids == [place.id for place in places[::match_interval]]
