@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '@/shared/database';
 import type { PickedFile, Services, StoredPath } from '@/shared/services';
 import { computeTrackStats } from '@/shared/track';
 
@@ -49,37 +50,43 @@ function convertToActivity({ format, isPlanned, ...track }: ParsedTrack): NewAct
   };
 }
 
+/** Stores the tracks that are not duplicates, and returns them. */
+async function insertNewTracks(
+  transaction: SqlExecutor,
+  tracks: ParsedTrack[],
+): Promise<ParsedTrack[]> {
+  const newTracks: ParsedTrack[] = [];
+  for (const track of tracks) {
+    const activity = convertToActivity(track);
+    if (await hasDuplicateActivity(transaction, activity)) continue;
+    await insertActivity(transaction, activity);
+    newTracks.push(track);
+  }
+  return newTracks;
+}
+
+function getImportStatus(newTracks: ParsedTrack[]): ImportResult['status'] {
+  if (newTracks.length === 0) return 'duplicate';
+  return newTracks.some(({ isPartial }) => isPartial) ? 'partial' : 'imported';
+}
+
 /** Stores all new tracks of one file, or none. Returns null for a file that is skipped. */
 async function importSource(
   { database }: ImportServices,
-  source: ImportSource,
+  { fileName, isOptional, readBytes }: ImportSource,
 ): Promise<ImportResult | null> {
-  const result: ImportResult = {
-    fileName: source.fileName,
-    status: 'duplicate',
-    activityCount: 0,
-    reason: '',
-  };
   try {
-    const tracks = parseTrackFile(source.fileName, await source.readBytes());
-    await database.runTransaction(async (transaction) => {
-      for (const track of tracks) {
-        const activity = convertToActivity(track);
-        if (await hasDuplicateActivity(transaction, activity)) continue;
-        await insertActivity(transaction, activity);
-        result.activityCount++;
-        result.status = track.isPartial || result.status === 'partial' ? 'partial' : 'imported';
-      }
-    });
-    return result;
+    const tracks = parseTrackFile(fileName, await readBytes());
+    const newTracks = await database.runTransaction((transaction) =>
+      insertNewTracks(transaction, tracks),
+    );
+    const status = getImportStatus(newTracks);
+    return { fileName, status, activityCount: newTracks.length, reason: '' };
   } catch (error) {
-    if (
-      source.isOptional &&
-      error instanceof ImportError &&
-      ['empty', 'unknown_format'].includes(error.code)
-    )
-      return null;
-    return { ...result, status: 'failed', activityCount: 0, reason: describeImportError(error) };
+    const isNotTrackFile =
+      error instanceof ImportError && ['empty', 'unknown_format'].includes(error.code);
+    if (isOptional && isNotTrackFile) return null;
+    return { fileName, status: 'failed', activityCount: 0, reason: describeImportError(error) };
   }
 }
 

@@ -11,6 +11,11 @@ import { TRACK_EXTENSION_PATTERN } from '../parsers/trackFile.parser';
 
 const ZIP_EXTENSION_PATTERN = /\.zip$/i;
 const UNCERTAIN_NAME_PATTERN = /^[^.]+$|\.xml$/i;
+const RELEVANT_NAME_PATTERNS = [
+  TRACK_EXTENSION_PATTERN,
+  ZIP_EXTENSION_PATTERN,
+  UNCERTAIN_NAME_PATTERN,
+];
 // Metadata that macOS adds, and every other hidden file.
 const HIDDEN_PATH_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\.[^/\\]*$)/;
 const TRAVERSAL_PATH_PATTERN = /(^|[/\\])\.\.[/\\]/;
@@ -25,10 +30,14 @@ export interface ImportSource {
   readBytes(): Promise<Uint8Array>;
 }
 
+interface ListedEntry extends ArchiveEntry {
+  fileName: string;
+  outputDirectory: StoredPath;
+}
+
 /** The state shared by a picked archive and the archives inside it. */
 interface Extraction {
   services: ImportServices;
-  signal: AbortSignal;
   declaredBytes: number;
   extractedBytes: number;
 }
@@ -47,8 +56,7 @@ async function readTrackBytes({ files }: ImportServices, path: StoredPath): Prom
 async function extractEntry(
   extraction: Extraction,
   archivePath: StoredPath,
-  entry: ArchiveEntry,
-  outputDirectory: StoredPath,
+  entry: ListedEntry,
 ): Promise<StoredPath> {
   const { files, zipArchives } = extraction.services;
   if (entry.isEncrypted) throw new ImportError('encrypted');
@@ -57,9 +65,9 @@ async function extractEntry(
     throw new ImportError('archive_expands_too_far');
   if (entry.sizeBytes > (await files.getDiskSpace()).freeBytes) throw new ImportError('storage');
 
-  const path: StoredPath = `${outputDirectory}/${entry.path}`;
+  const path: StoredPath = `${entry.outputDirectory}/${entry.path}`;
   try {
-    await zipArchives.extractEntry(archivePath, entry.path, outputDirectory);
+    await zipArchives.extractEntry(archivePath, entry.path, entry.outputDirectory);
     return path;
   } catch (error) {
     throw new ImportError('damaged', error);
@@ -68,48 +76,78 @@ async function extractEntry(
   }
 }
 
+function createEntrySource(
+  extraction: Extraction,
+  archivePath: StoredPath,
+  entry: ListedEntry,
+): ImportSource {
+  const { services } = extraction;
+  const { fileName, sizeBytes, outputDirectory } = entry;
+  if (sizeBytes > MAX_TRACK_FILE_BYTES)
+    return createFailedSource(fileName, new ImportError('file_too_large'));
+  extraction.declaredBytes += sizeBytes;
+  return {
+    fileName,
+    isOptional: !TRACK_EXTENSION_PATTERN.test(fileName),
+    readBytes: () =>
+      extractEntry(extraction, archivePath, entry)
+        .then((path) => readTrackBytes(services, path))
+        .finally(() => services.files.deleteDirectory(outputDirectory)),
+  };
+}
+
+/** Lists the entries that are, or may be, track files or archives. */
+async function listRelevantEntries(
+  { files, zipArchives }: ImportServices,
+  archivePath: StoredPath,
+): Promise<ListedEntry[]> {
+  if (((await files.getFileSize(archivePath)) ?? 0) > MAX_ARCHIVE_BYTES)
+    throw new ImportError('archive_too_large');
+  const entries = await zipArchives.listEntries(archivePath).catch((error: unknown) => {
+    throw new ImportError('damaged', error);
+  });
+  return entries
+    .filter(({ path }) => !HIDDEN_PATH_PATTERN.test(path))
+    .map((entry, index): ListedEntry => ({
+      ...entry,
+      fileName: entry.path.split(/[/\\]/).at(-1) ?? entry.path,
+      outputDirectory: `${archivePath}-entry-${index}`,
+    }))
+    .filter(({ fileName }) => RELEVANT_NAME_PATTERNS.some((pattern) => pattern.test(fileName)));
+}
+
+/** Extracts the archive in `entry` and lists its sources. A failure affects only that archive. */
+async function listNestedSources(
+  extraction: Extraction,
+  outerPath: StoredPath,
+  entry: ListedEntry,
+): Promise<ImportSource[]> {
+  try {
+    if (entry.sizeBytes > MAX_ARCHIVE_BYTES) throw new ImportError('archive_too_large');
+    extraction.declaredBytes += entry.sizeBytes;
+    const archivePath = await extractEntry(extraction, outerPath, entry);
+    return (await listRelevantEntries(extraction.services, archivePath)).map((innerEntry) =>
+      ZIP_EXTENSION_PATTERN.test(innerEntry.fileName)
+        ? createFailedSource(innerEntry.fileName, new ImportError('nested_too_deep'))
+        : createEntrySource(extraction, archivePath, innerEntry),
+    );
+  } catch (error) {
+    return [createFailedSource(entry.fileName, error)];
+  }
+}
+
 async function listArchiveSources(
   extraction: Extraction,
   archivePath: StoredPath,
-  isNested: boolean,
+  signal: AbortSignal,
 ): Promise<ImportSource[]> {
-  const { services, signal } = extraction;
-  if (((await services.files.getFileSize(archivePath)) ?? 0) > MAX_ARCHIVE_BYTES)
-    throw new ImportError('archive_too_large');
-  const entries = await services.zipArchives.listEntries(archivePath).catch((error: unknown) => {
-    throw new ImportError('damaged', error);
-  });
-
   const sources: ImportSource[][] = [];
-  for (const [index, entry] of entries.entries()) {
-    const fileName = entry.path.split(/[/\\]/).at(-1) ?? entry.path;
-    const isArchive = ZIP_EXTENSION_PATTERN.test(fileName);
-    const isTrackFile = TRACK_EXTENSION_PATTERN.test(fileName);
-    if (signal.aborted || HIDDEN_PATH_PATTERN.test(entry.path)) continue;
-    if (!isArchive && !isTrackFile && !UNCERTAIN_NAME_PATTERN.test(fileName)) continue;
-    const isTooLarge = entry.sizeBytes > (isArchive ? MAX_ARCHIVE_BYTES : MAX_TRACK_FILE_BYTES);
-    if (!isTooLarge) extraction.declaredBytes += entry.sizeBytes;
-
-    const outputDirectory: StoredPath = `${archivePath}-entry-${index}`;
-    const listNestedSources = async (): Promise<ImportSource[]> => {
-      if (isNested || isTooLarge)
-        throw new ImportError(isNested ? 'nested_too_deep' : 'archive_too_large');
-      return listArchiveSources(
-        extraction,
-        await extractEntry(extraction, archivePath, entry, outputDirectory),
-        true,
-      );
-    };
-    const readBytes = async (): Promise<Uint8Array> => {
-      if (isTooLarge) throw new ImportError('file_too_large');
-      return extractEntry(extraction, archivePath, entry, outputDirectory)
-        .then((path) => readTrackBytes(services, path))
-        .finally(() => services.files.deleteDirectory(outputDirectory));
-    };
+  for (const entry of await listRelevantEntries(extraction.services, archivePath)) {
+    if (signal.aborted) break;
     sources.push(
-      isArchive
-        ? await listNestedSources().catch((error: unknown) => [createFailedSource(fileName, error)])
-        : [{ fileName, isOptional: !isTrackFile, readBytes }],
+      ZIP_EXTENSION_PATTERN.test(entry.fileName)
+        ? await listNestedSources(extraction, archivePath, entry)
+        : [createEntrySource(extraction, archivePath, entry)],
     );
   }
   return sources.flat();
@@ -141,8 +179,8 @@ export async function listImportSources(
       },
     ];
   try {
-    const extraction = { services, signal, declaredBytes: 0, extractedBytes: 0 };
-    const sources = await listArchiveSources(extraction, file.path, false);
+    const extraction = { services, declaredBytes: 0, extractedBytes: 0 };
+    const sources = await listArchiveSources(extraction, file.path, signal);
     if (sources.length === 0) throw new ImportError('no_track_files');
     if (sources.filter(({ isOptional }) => !isOptional).length > MAX_TRACK_FILE_COUNT)
       throw new ImportError('too_many_files');
