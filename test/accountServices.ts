@@ -1,12 +1,7 @@
 import { createElement } from 'react';
 import { View } from 'react-native';
 
-import type {
-  AccountServices,
-  CoreServices,
-  DateTimePickerProps,
-  PhotoPicker,
-} from '@/shared/services';
+import type { AccountServices, DateTimePickerProps, PhotoPicker } from '@/shared/services';
 
 import { createFakeNotifier } from '../dev/fakes/fakeNotifier';
 
@@ -15,7 +10,7 @@ function FakeDateTimePicker(props: DateTimePickerProps) {
   return createElement(View, { ...props, accessibilityLabel: props.label });
 }
 
-export function createFakeAccountServices(_core: CoreServices) {
+export function createFakeAccountServices() {
   const items = new Map<string, string>();
   return {
     secureStore: {

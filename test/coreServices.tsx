@@ -18,7 +18,7 @@ import { openNodeSqliteConnection } from './nodeSqliteConnection';
 function createFakeLocation() {
   const listeners = new Set<(fix: LocationFix) => void>();
   const location = {
-    permission: { status: 'granted', canAskAgain: true, isPrecise: true } as LocationPermission,
+    permission: { status: 'granted', isPrecise: true } as LocationPermission,
     isSwitchedOn: true,
     getPermission: async () => location.permission,
     requestPermission: jest.fn(async (): Promise<LocationPermission> => location.permission),

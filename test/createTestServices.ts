@@ -8,7 +8,7 @@ import { createFakeTrackServices } from './trackServices';
 
 function createFakeServices() {
   const core = createFakeCoreServices();
-  return { ...core, ...createFakeTrackServices(core), ...createFakeAccountServices(core) };
+  return { ...core, ...createFakeTrackServices(core), ...createFakeAccountServices() };
 }
 
 export type TestServices = ReturnType<typeof createFakeServices> & { api: MockAdapter };

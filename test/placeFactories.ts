@@ -88,7 +88,6 @@ export function buildLocationFix(overrides: Partial<LocationFix> = {}): Location
     altitudeM: 2000,
     accuracyM: 5,
     altitudeAccuracyM: 5,
-    headingDeg: null,
     speedMps: null,
     timestampMs: Date.now(),
     ...overrides,

@@ -1,7 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () =>
@@ -31,5 +30,4 @@ globalThis.Buffer = nodeBuffer;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 afterEach(() => void jest.useRealTimers());

@@ -46,7 +46,7 @@ export function buildActivity(overrides: Partial<NewActivity> = {}): NewActivity
   };
 }
 
-export function buildWaypoint(overrides: Partial<RouteWaypoint> = {}): RouteWaypoint {
+export function buildRouteWaypoint(overrides: Partial<RouteWaypoint> = {}): RouteWaypoint {
   return {
     name: 'Cold Spring',
     description: 'Water',

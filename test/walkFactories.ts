@@ -69,7 +69,7 @@ export interface WalkOptions {
   startMs?: number;
 }
 
-export type SimulatedFix = LocationFix & { trueDistanceM: number };
+type SimulatedFix = LocationFix & { trueDistanceM: number };
 
 /** Returns a fix for every second of a walk along `line`. */
 export function simulateWalk(line: LonLat[], options: WalkOptions = {}): SimulatedFix[] {
@@ -104,7 +104,6 @@ export function simulateWalk(line: LonLat[], options: WalkOptions = {}): Simulat
       altitudeM: 2000 + upM!,
       accuracyM: Math.max(noiseM * ACCURACY_PER_SIGMA, 3),
       altitudeAccuracyM: 5,
-      headingDeg: null,
       speedMps: null,
       timestampMs: startMs + second * 1000,
       trueDistanceM,

@@ -7,7 +7,6 @@ async function getPermission(): Promise<LocationPermission> {
   const { locationPermission: status, isLocationPrecise } = deviceStore.getState();
   return {
     status,
-    canAskAgain: status !== 'denied',
     isPrecise: status === 'granted' && isLocationPrecise,
   };
 }
@@ -28,7 +27,6 @@ export const simulatedLocation: LocationProvider = {
         accuracyM: 6,
         altitudeM: null,
         altitudeAccuracyM: null,
-        headingDeg: null,
         speedMps: null,
         timestampMs: Date.now(),
       });

@@ -85,7 +85,6 @@ function walkPath(path: FollowedRoute, durationS: number, fixIntervalS: number):
           : null,
       accuracyM: 5,
       altitudeAccuracyM: 5,
-      headingDeg: null,
       speedMps,
       timestampMs: startMs + elapsedS * 1000,
     });

@@ -15,7 +15,6 @@ export function convertToLocationFix({ coords, timestamp }: Location.LocationObj
     altitudeM: (coords.altitudeAccuracy ?? 0) < 0 ? null : coords.altitude,
     accuracyM: readMeasurement(coords.accuracy),
     altitudeAccuracyM: readMeasurement(coords.altitudeAccuracy),
-    headingDeg: readMeasurement(coords.heading),
     speedMps: readMeasurement(coords.speed),
     timestampMs: Math.round(timestamp),
   };
@@ -26,7 +25,6 @@ function convertToPermission(response: Location.LocationPermissionResponse): Loc
     response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced';
   return {
     status: response.status,
-    canAskAgain: response.canAskAgain,
     isPrecise: response.granted && !isApproximate,
   };
 }

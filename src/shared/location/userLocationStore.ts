@@ -28,7 +28,7 @@ export const getUserLocationStore = scopeToServices(({ location }) => {
   let stopWatching: Unsubscribe | undefined;
 
   return createStore<UserLocationState>((set, get) => ({
-    permission: { status: 'undetermined', canAskAgain: true, isPrecise: false },
+    permission: { status: 'undetermined', isPrecise: false },
     isEnabled: true,
     fix: null,
     async requestPermission() {

@@ -5,7 +5,6 @@ export type Unsubscribe = () => void;
 
 export interface LocationPermission {
   status: 'granted' | 'denied' | 'undetermined';
-  canAskAgain: boolean;
   isPrecise: boolean;
 }
 
@@ -15,7 +14,6 @@ export interface LocationFix {
   altitudeM: number | null;
   accuracyM: number | null;
   altitudeAccuracyM: number | null;
-  headingDeg: number | null;
   speedMps: number | null;
   timestampMs: number;
 }

@@ -1,4 +1,4 @@
-import { buildSegment, buildWaypoint } from '@test/trackFactories';
+import { buildRouteWaypoint, buildSegment } from '@test/trackFactories';
 import { buildLine, buildPlannedRoute } from '@test/walkFactories';
 
 import { convertTrackToRoute, measureLines, sliceRoute } from './plannedRoute';
@@ -7,7 +7,7 @@ import { measureDistanceM } from '../geo/measurement';
 describe('sliceRoute', () => {
   const route = buildPlannedRoute(buildLine('0,0 0,500 500,500'), {
     profile: Array.from({ length: 21 }, (_, index) => 1000 + index * 10),
-    waypoints: [100, 400].map((distanceAlongM) => buildWaypoint({ distanceAlongM })),
+    waypoints: [100, 400].map((distanceAlongM) => buildRouteWaypoint({ distanceAlongM })),
   });
   const section = sliceRoute(route, { startM: 250, endM: 750 });
 

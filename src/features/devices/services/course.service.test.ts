@@ -2,7 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 
 import { parseTrackFile } from '@/features/activities/parsers/trackFile.parser';
 import { getPosition } from '@/shared/track';
-import { buildWaypoint, encodeText } from '@test/trackFactories';
+import { buildRouteWaypoint, encodeText } from '@test/trackFactories';
 import { followLine } from '@test/walkEvaluation';
 import { buildLine, buildPlannedRoute, buildWindingLine, simulateWalk } from '@test/walkFactories';
 
@@ -13,7 +13,7 @@ const LINE = buildWindingLine(600);
 const ROUTE = buildPlannedRoute(LINE, {
   name: 'Ridge <&> Crête',
   profile: [1000, 1600],
-  waypoints: [buildWaypoint()],
+  waypoints: [buildRouteWaypoint()],
 });
 const hasGpsBabel = !spawnSync('gpsbabel', ['-V']).error;
 

@@ -28,7 +28,7 @@ import { RoutePicture } from './RoutePicture';
 import { useHasUnsentStop } from '../hooks/useActiveShare';
 import { MESSENGERS } from '../liveShare.config';
 import {
-  buildPlannedRoute,
+  buildRouteGeometry,
   findFeedIdProblem,
   findReturnTimeProblem,
   suggestReturnTime,
@@ -72,7 +72,7 @@ export function StartSharePage({ previousShare, onStart }: StartSharePageProps):
         url: '',
         title: [...(route?.name ?? 'My hike')].slice(0, MAX_TITLE_LENGTH).join(''),
         placeId: route?.placeId ?? null,
-        plannedRoute: buildPlannedRoute(route),
+        plannedRoute: buildRouteGeometry(route),
         expectedReturn: returnTime.toISOString(),
         messengerKind,
         messengerFeedId: messengerKind && feedId.trim(),

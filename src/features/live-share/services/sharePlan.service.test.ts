@@ -1,7 +1,7 @@
 import type { LonLat } from '@/shared/geo/coordinates';
 
 import {
-  buildPlannedRoute,
+  buildRouteGeometry,
   findFeedIdProblem,
   findReturnTimeProblem,
   suggestReturnTime,
@@ -23,17 +23,21 @@ it('refuses a URL as a feed id', () => {
 });
 
 it('sends no geometry for the whole route of a place', () => {
-  expect(buildPlannedRoute(ROUTE)).toBeNull();
+  expect(buildRouteGeometry(ROUTE)).toBeNull();
 });
 
-it('reduces a long track to at most 2,000 positions and keeps its end', () => {
+describe('a long track', () => {
   const line = Array.from({ length: 20_001 }, (_, index): LonLat => [
     index / 1e5,
     Math.sin(index / 50) / 1000,
   ]);
+  const [positions] = buildRouteGeometry({ ...ROUTE, lines: [line] })!.coordinates;
 
-  const [positions] = buildPlannedRoute({ ...ROUTE, lines: [line] })!.coordinates;
+  it('is reduced to at most 2,000 positions', () => {
+    expect(positions!.length).toBeLessThanOrEqual(2000);
+  });
 
-  expect(positions!.length).toBeLessThanOrEqual(2000);
-  expect(positions!.at(-1)![0]).toBe(0.2);
+  it('keeps its end', () => {
+    expect(positions!.at(-1)![0]).toBe(0.2);
+  });
 });

@@ -34,7 +34,7 @@ export function findFeedIdProblem(feedId: string): string | null {
 }
 
 /** Returns the least simplified form of `route` that is small enough to send. */
-export function buildPlannedRoute(route: SharedRoute | null): LiveShare['plannedRoute'] {
+export function buildRouteGeometry(route: SharedRoute | null): LiveShare['plannedRoute'] {
   const coordinates = (route?.lines ?? [])
     .filter((line) => line.length >= 2)
     .map((line) => line.map(([lon, lat]) => [Number(lon.toFixed(5)), Number(lat.toFixed(5))]));
