@@ -5,4 +5,5 @@ export { useOfflineSummary } from './hooks/useRegions';
 export { AddRegionScreen } from './screens/AddRegionScreen';
 export { OfflineScreen } from './screens/OfflineScreen';
 export { RegionScreen } from './screens/RegionScreen';
-export { startDownloads, startPlaceIndexRefresh } from './services/offlineStartup.service';
+export { startPlaceIndexRefresh } from './services/indexRefresh.service';
+export { startDownloads } from './services/offlineStartup.service';

@@ -5,7 +5,7 @@ import { Card, Text } from '@/shared/components';
 import { radius, spacing, useColors } from '@/shared/design';
 import { formatByteSize } from '@/shared/format';
 
-import { useDiskSpace } from '../hooks/useDownloadPlan';
+import { useDiskSpace } from '../hooks/useDiskSpace';
 
 /** How the downloads, other data and free space divide the phone's storage. */
 export function StorageCard({ downloadedBytes }: { downloadedBytes: number }): ReactNode {

@@ -7,6 +7,7 @@ import type { Bounds } from '@/shared/geo/coordinates';
 import { canTransferLargeData } from '@/shared/network/connectionStore';
 import { useServices } from '@/shared/services';
 
+import { useDiskSpace } from './useDiskSpace';
 import { getDownloadQueue } from '../services/DownloadQueue';
 import {
   checkDownloadSize,
@@ -32,18 +33,6 @@ export interface DownloadPlan {
   setIncludesTerrain: (includesTerrain: boolean) => void;
   canStart: boolean;
   startDownload: (subject: { name: string; placeId: string | null }) => void;
-}
-
-export function useDiskSpace(
-  refreshKey?: number,
-): { freeBytes: number; totalBytes: number } | undefined {
-  const { files } = useServices();
-  return useQuery({
-    queryKey: ['diskSpace', refreshKey],
-    queryFn: files.getDiskSpace,
-    staleTime: 0,
-    placeholderData: (previous) => previous,
-  }).data;
 }
 
 /** Holds the options of a download of `bounds`, with its size and whether it can start. */

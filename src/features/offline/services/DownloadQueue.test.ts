@@ -6,7 +6,7 @@ import { createTestServices, type TestServices } from '@test/createTestServices'
 import { buildPlace } from '@test/placeFactories';
 
 import type { RegionRequest } from '../types';
-import { getDownloadQueue } from './DownloadQueue';
+import { getDownloadQueue, RETRY_DELAY_MS } from './DownloadQueue';
 import { isRegionUsable, MAX_REGION_BYTES } from './downloadRules.service';
 import { startDownloads } from './offlineStartup.service';
 import { MAX_STALLED_POLL_COUNT, PACK_POLL_INTERVAL_MS } from './packStep.service';
@@ -121,6 +121,40 @@ it('fails a download that makes no progress', async () => {
     status: 'failed',
     failureMessage: expect.stringContaining('stalled'),
   });
+});
+
+it('retries a stalled download by itself', async () => {
+  const { services, getRegion, addRegion, holdPacks } = await launchQueue();
+  holdPacks();
+  await addRegion();
+  await advancePolls(MAX_STALLED_POLL_COUNT);
+  services.offlinePacks.statusAfterStart.isComplete = true;
+
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(getRegion().status).toBe('ready');
+});
+
+it('does not retry a download that the server refused', async () => {
+  const { services, addRegion } = await launchQueue();
+  services.api.onGet('/offline/places/').reply(400);
+  await addRegion();
+
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(services.offlinePacks.startPack).toHaveBeenCalledTimes(1);
+});
+
+it('cancels the retry of a download that the user has since paused', async () => {
+  const { queue, getRegion, addRegion, holdPacks } = await launchQueue();
+  holdPacks();
+  await addRegion();
+  await advancePolls(MAX_STALLED_POLL_COUNT);
+
+  await queue.pauseRegion(getRegion().id);
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(getRegion().status).toBe('paused');
 });
 
 it('resumes an interrupted download after a restart', async () => {

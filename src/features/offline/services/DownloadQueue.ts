@@ -8,8 +8,13 @@ import { scopeToServices, type Services } from '@/shared/services';
 import type { OfflineRegion, RegionRequest, RegionStatus, StepProgress } from '../types';
 import { DownloadError } from './DownloadError';
 import { deleteRegionData, expireRegionPlaces, listRegions, saveRegion } from './region.repository';
-import { describeDownloadFailure, downloadRegion } from './regionDownload.service';
+import {
+  describeDownloadFailure,
+  downloadRegion,
+  isTransientFailure,
+} from './regionDownload.service';
 
+export const RETRY_DELAY_MS = 60_000;
 const PENDING_STATUSES: RegionStatus[] = ['queued', 'waiting_network', 'downloading'];
 
 interface QueueState {
@@ -22,6 +27,7 @@ interface QueueState {
 class DownloadQueue {
   readonly store = createStore<QueueState>(() => ({ regions: [], progressByRegionId: {} }));
   private readonly mutex = new Mutex();
+  private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private activeDownload: {
     regionId: string;
     controller: AbortController;
@@ -40,6 +46,7 @@ class DownloadQueue {
 
   stop(): Promise<void> {
     this.isStopped = true;
+    this.retryTimers.forEach((timer) => clearTimeout(timer));
     return this.schedule();
   }
 
@@ -132,6 +139,7 @@ class DownloadQueue {
     try {
       await this.mutex.runExclusive(async () => {
         if (this.activeDownload?.regionId === regionId) await this.abortActiveDownload();
+        clearTimeout(this.retryTimers.get(regionId));
         await operation();
       });
     } finally {
@@ -163,9 +171,17 @@ class DownloadQueue {
         failureMessage,
         sizeBytes: Math.max(sizeBytes, region.sizeBytes),
       });
+      if (!signal.aborted && isTransientFailure(error)) this.scheduleRetry(region.id);
     }
     this.activeDownload = null;
     void this.schedule();
+  }
+
+  private scheduleRetry(regionId: string): void {
+    this.retryTimers.set(
+      regionId,
+      setTimeout(() => void this.resumeRegion(regionId), RETRY_DELAY_MS),
+    );
   }
 
   private async changeRegion(regionId: string, changes: Partial<OfflineRegion>): Promise<void> {

@@ -1,4 +1,4 @@
-import { describeError } from '@/shared/api';
+import { describeError, isTransientError } from '@/shared/api';
 import type { Services } from '@/shared/services';
 
 import type { OfflineRegion, StepOptions, StepProgress } from '../types';
@@ -36,6 +36,11 @@ export async function downloadRegion(
     };
     await runStep(services, region, { signal, onProgress: handleStepProgress });
   }
+}
+
+/** Whether the download may succeed later without the user doing anything. */
+export function isTransientFailure(error: unknown): boolean {
+  return error instanceof DownloadError ? error.reason === 'stalled' : isTransientError(error);
 }
 
 export async function describeDownloadFailure(
