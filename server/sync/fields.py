@@ -3,21 +3,23 @@
 from datetime import UTC, datetime
 from typing import Any
 
+import numpy as np
 import shapely
 from django.contrib.gis.geos import GEOSGeometry
 from django.db.models import QuerySet
 from django.utils import timezone
+from numpy.typing import NDArray
 from rest_framework import serializers
-from shapely.geometry import shape
 
 from common.geometry import convert_to_geos
-from common.serializers import FiniteFloatField, GeometryField
+from common.serializers import GeometryField
 from places.models import Place
 from sync.models import MAX_RECORD_ID_LENGTH, SyncedModel
 
 EARLIEST_EVENT_TIME = datetime(2000, 1, 1, tzinfo=UTC)
-WORLD = shapely.box(-180, -90, 180, 90)
-MIN_POSITION_COUNT_BY_TYPE = {"MultiLineString": 2, "Polygon": 4}
+MIN_LINE_POSITION_COUNT = 2
+MIN_RING_POSITION_COUNT = 4
+INVALID_POSITION_MESSAGE = "Positions must be [longitude, latitude] in degrees."
 
 
 class EventTimeField(serializers.DateTimeField):
@@ -61,25 +63,41 @@ class WritableGeometryField(GeometryField):
     def to_internal_value(self, data: Any) -> GEOSGeometry:
         if not isinstance(data, dict) or data.get("type") not in self.geometry_types:
             raise serializers.ValidationError(f"type must be one of {self.geometry_types}.")
-        coordinates_field = self.build_coordinates_field(data["type"])
-        coordinates = coordinates_field.run_validation(data.get("coordinates"))
-        geometry = shape({"type": data["type"], "coordinates": coordinates})
-        if shapely.count_coordinates(geometry) > self.max_position_count:
-            raise serializers.ValidationError(f"Use at most {self.max_position_count} points.")
-        if not WORLD.covers(geometry.envelope):
-            raise serializers.ValidationError("Positions must be [longitude, latitude] in degrees.")
-        if data["type"] == "Polygon" and not geometry.is_valid:
+        coordinates = data.get("coordinates")
+        if data["type"] == "Point":
+            return convert_to_geos(shapely.Point(read_positions([coordinates])))
+        if data["type"] == "MultiLineString":
+            lines = self.read_lines(coordinates, MIN_LINE_POSITION_COUNT)
+            return convert_to_geos(shapely.MultiLineString(lines))
+        shell, *holes = self.read_lines(coordinates, MIN_RING_POSITION_COUNT)
+        polygon = shapely.Polygon(shell, holes)
+        if not polygon.is_valid:
             raise serializers.ValidationError("An area’s edges can’t cross each other.")
-        return convert_to_geos(geometry)
+        return convert_to_geos(polygon)
 
-    def build_coordinates_field(self, geometry_type: str) -> serializers.ListField:
-        position = serializers.ListField(child=FiniteFloatField(), min_length=2, max_length=2)
-        if geometry_type == "Point":
-            return position
-        line = serializers.ListField(
-            child=position, min_length=MIN_POSITION_COUNT_BY_TYPE[geometry_type]
-        )
-        return serializers.ListField(child=line, allow_empty=False)
+    def read_lines(self, data: Any, min_position_count: int) -> list[NDArray[np.float64]]:
+        if not (
+            data
+            and isinstance(data, list)
+            and all(isinstance(line, list) and len(line) >= min_position_count for line in data)
+        ):
+            raise serializers.ValidationError(
+                f"coordinates must be lists of at least {min_position_count} positions."
+            )
+        if sum(map(len, data)) > self.max_position_count:
+            raise serializers.ValidationError(f"Use at most {self.max_position_count} points.")
+        return [read_positions(line) for line in data]
+
+
+def read_positions(data: list[Any]) -> NDArray[np.float64]:
+    try:
+        positions = np.array(data, np.float64)
+    except (OverflowError, TypeError, ValueError) as error:
+        raise serializers.ValidationError(INVALID_POSITION_MESSAGE) from error
+    # NaN fails the comparison too.
+    if positions.shape != (len(data), 2) or not (np.abs(positions) <= (180, 90)).all():
+        raise serializers.ValidationError(INVALID_POSITION_MESSAGE)
+    return positions
 
 
 def validate_place_id(place_id: str) -> str:

@@ -2,12 +2,11 @@
 
 import uuid
 from collections.abc import Collection
-from typing import Any, ClassVar, cast
+from typing import Any, ClassVar
 
 from django.conf import settings
-from django.contrib.admin.utils import NestedObjects
 from django.contrib.auth import get_user_model
-from django.db import DEFAULT_DB_ALIAS, models, transaction
+from django.db import models, transaction
 from django.utils import timezone
 
 MAX_RECORD_ID_LENGTH = 80
@@ -97,11 +96,18 @@ class SyncedModel(models.Model):
         """Delete the record and its dependents, leaving a tombstone for each."""
         with transaction.atomic(savepoint=False):
             lock_account(self.user_id)
-            collector = NestedObjects(using=DEFAULT_DB_ALIAS)
-            collector.collect([self])
-            records_by_model = cast(dict[type[models.Model], set[Any]], collector.model_objs)
-            for model, records in records_by_model.items():
-                if issubclass(model, SyncedModel):
-                    record_ids = [record.record_id for record in records]
-                    log_changes(self.user_id, model.record_kind, record_ids)
-            return collector.delete()
+            log_deletions(self.user_id, type(self)._default_manager.filter(pk=self.pk))
+            return super().delete(*args, **kwargs)
+
+
+def log_deletions(user_id: uuid.UUID, records: models.QuerySet[SyncedModel]) -> None:
+    """Log `records`, and every synced record that their deletion cascades to."""
+    record_ids = list(records.values_list("record_id", flat=True))
+    if not record_ids:
+        return
+    log_changes(user_id, records.model.record_kind, record_ids)
+    for relation in records.model._meta.related_objects:
+        model = relation.field.model
+        if issubclass(model, SyncedModel) and relation.on_delete is models.CASCADE:
+            dependents = model._default_manager.filter(**{f"{relation.field.name}__in": records})
+            log_deletions(user_id, dependents)

@@ -38,8 +38,9 @@ class Resource:
         return self.model.record_kind
 
     def filter_records(self, user: User) -> QuerySet[SyncedModel]:
-        records = self.model._default_manager.filter(user=user)
-        return records.select_related("user", *self.related_fields).defer(*self.deferred_fields)
+        records = self.model._default_manager.filter(user=user).defer(*self.deferred_fields)
+        # Without arguments, select_related would follow every relation.
+        return records.select_related(*self.related_fields) if self.related_fields else records
 
 
 PHOTO_RESOURCE = Resource(
@@ -57,7 +58,7 @@ JSON_RESOURCES = [
         max_count_per_user=5000,
         methods=("put", "delete"),
         related_fields=("place__summary",),
-        deferred_fields=("place__geometry",),
+        deferred_fields=("place__geometry", "place__summary__point", "place__summary__pin"),
         is_id_reusable=True,
     ),
     Resource("reviews", ReviewSerializer, max_count_per_user=5000, is_id_reusable=True),
