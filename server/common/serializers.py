@@ -26,6 +26,16 @@ class ErrorSerializer(serializers.Serializer[Any]):
     fieldErrors = serializers.DictField(child=serializers.CharField(), required=False)
 
 
+class RowListSerializer(serializers.ListSerializer[Any]):
+    """Only renames the columns of `values()` rows, whose values are already JSON types."""
+
+    child: serializers.Serializer[Any]
+
+    def to_representation(self, data: Any) -> list[Any]:
+        column_by_name = {name: field.source for name, field in self.child.fields.items()}
+        return [{name: row[column] for name, column in column_by_name.items()} for row in data]
+
+
 def build_geometry_schema(geometry_type: str) -> dict[str, Any]:
     coordinates: dict[str, Any] = {"type": "array", "items": {"type": "number"}}
     for _ in range(POSITION_DEPTH_BY_GEOMETRY_TYPE[geometry_type]):

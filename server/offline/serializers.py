@@ -5,7 +5,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from common.serializers import BoundsField
+from common.serializers import BoundsField, RowListSerializer
 from hazards.serializers import HazardReportSerializer
 from offline.estimates import RegionEstimate
 from offline.place_index import IndexChanges, IndexCursor
@@ -38,7 +38,7 @@ class IndexEntrySerializer(PlaceSummarySerializer):
 
 
 class IndexChangesSerializer(serializers.Serializer[IndexChanges]):
-    entries = IndexEntrySerializer(many=True)
+    entries = RowListSerializer(child=IndexEntrySerializer())
     removedIds = serializers.ListField(child=serializers.CharField(), source="removed_ids")
     cursor = IndexCursorField()
     hasMore = serializers.BooleanField(source="has_more")

@@ -4,6 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from common.serializers import RowListSerializer
 from hazards.models import HazardKind
 from places.models import CampgroundType, Difficulty, PlaceKind, RouteType
 from search.queries import SearchPage
@@ -33,16 +34,6 @@ class PlaceSummarySerializer(serializers.Serializer[Any]):
     )
     priceUsd = serializers.FloatField(source="price_usd", allow_null=True)
     siteCount = serializers.IntegerField(source="site_count", allow_null=True)
-
-
-COLUMN_BY_FIELD = {name: field.source for name, field in PlaceSummarySerializer().fields.items()}
-
-
-class RowListSerializer(serializers.ListSerializer[Any]):
-    """Only renames the columns of `values()` rows, whose values are already JSON types."""
-
-    def to_representation(self, data: Any) -> list[Any]:
-        return [{name: row[column] for name, column in COLUMN_BY_FIELD.items()} for row in data]
 
 
 class SearchPageSerializer(serializers.Serializer[SearchPage]):
