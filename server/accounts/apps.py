@@ -1,6 +1,6 @@
 from django.apps import AppConfig
 
-from accounts.link_pages import install_token_redaction
+from accounts.log_redaction import install_token_redaction
 
 
 class AccountsConfig(AppConfig):
