@@ -112,13 +112,15 @@ def report_vacancies(
     if not watch.has_check_failed:
         # A night that was booked and is then freed again counts as new.
         reported_keys &= vacancy_keys
+    sites = [
+        {"code": calendars[site_id]["code"], "nights": available_nights}
+        for site_id, available_nights in vacancies.items()
+    ]
     if vacancy_keys - reported_keys:
-        sites = [
-            {"code": calendars[site_id]["code"], "nights": available_nights}
-            for site_id, available_nights in vacancies.items()
-        ]
         if queue_alert(watch, sites, is_throttled=is_throttled):
             reported_keys |= vacancy_keys
+    elif reported_keys < set(watch.reported_vacancies):
+        revise_unsent_alert(watch, sites)
     watch.reported_vacancies = sorted(reported_keys)
 
 
@@ -129,4 +131,13 @@ def queue_alert(watch: Watch, sites: list[Any], *, is_throttled: bool) -> bool:
         return True
     if watch.has_check_failed:  # `sites` may lack a month that the unsent email lists.
         return False
-    return bool(watch.alerts.filter(sent_at=None).update(sites=sites, created_at=timezone.now()))
+    return revise_unsent_alert(watch, sites)
+
+
+def revise_unsent_alert(watch: Watch, sites: list[Any]) -> bool:
+    """Return whether an unsent email now lists `sites`. With no sites, it is withdrawn."""
+    unsent_alerts = watch.alerts.filter(sent_at=None)
+    if not sites:
+        unsent_alerts.delete()
+        return False
+    return bool(unsent_alerts.update(sites=sites, created_at=timezone.now()))

@@ -155,6 +155,18 @@ def test_delayed_email_lists_vacancy_that_opened_during_smtp_failure(
     assert "Site A01: Sat, Jun 19" in email.body
 
 
+def test_delayed_email_is_withdrawn_once_its_vacancy_is_booked(
+    vacancy, provider, run_worker, mailoutbox
+):
+    with patch(SEND_MESSAGES, side_effect=SMTPServerDisconnected):
+        run_worker()
+    provider.labels = ["Reserved", "Reserved"]
+
+    run_worker(after_minutes=15)
+
+    assert mailoutbox == []
+
+
 def test_provider_failure_is_visible_on_watch(vacancy, provider, run_worker, owner):
     provider.month_route.mock(side_effect=None).respond(500)
 
