@@ -21,6 +21,7 @@ from importers.records import (
 from importers.report import ImportReport
 from importers.resolution.resolver import lock_catalogue, resolve_places
 from importers.source import ImportContext, Source, SourceError
+from importers.trails.lines import LineIndex
 from importers.writing.landmarks import write_landmarks
 from importers.writing.map_lines import load_preferred_lines, write_map_lines
 from importers.writing.place_records import write_place_records
@@ -52,18 +53,12 @@ def run_import(
         raise SourceError(str(error)) from error
 
     preferred_lines = load_preferred_lines(batch.map_lines, source.priority)
-    records = []
-    for record in batch.records:
-        if (
-            source.fills_gaps_only
-            and record.kind == PlaceKind.TRAIL
-            and preferred_lines.measure_coverage(record.geometry) > MAX_DUPLICATED_FRACTION
-        ):
-            report.rejections.append(
-                Rejection(record.external_id, "duplicates an agency's line", keeps_stored_row=False)
-            )
-        else:
-            records.append(record)
+    records = batch.records
+    if source.fills_gaps_only:
+        records = reject_duplicate_trails(records, preferred_lines, report)
+    report.has_waypoint_inputs = bool(batch.landmarks) or any(
+        record.kind == PlaceKind.LONG_TRAIL for record in records
+    )
 
     on_progress(f"writing {len(records) + len(batch.supplements) + len(batch.landmarks):,} rows")
     with transaction.atomic():
@@ -123,6 +118,24 @@ def validate_item(item: Item, seen_keys: set[tuple[type, str]]) -> Item:
         return Rejection(item.external_id, str(error))
     seen_keys.add((type(item), item.external_id))
     return item
+
+
+def reject_duplicate_trails(
+    records: list[PlaceRecord], preferred_lines: LineIndex, report: ImportReport
+) -> list[PlaceRecord]:
+    """Return `records` without the trails that run along `preferred_lines`."""
+    kept_records = []
+    for record in records:
+        if (
+            record.kind == PlaceKind.TRAIL
+            and preferred_lines.measure_coverage(record.geometry) > MAX_DUPLICATED_FRACTION
+        ):
+            report.rejections.append(
+                Rejection(record.external_id, "duplicates an agency's line", keeps_stored_row=False)
+            )
+        else:
+            kept_records.append(record)
+    return kept_records
 
 
 def save_data_source(source: Source, context: ImportContext) -> DataSource:

@@ -15,6 +15,8 @@ class ImportReport:
     removed_count: int = 0
     # Stored rows that the input omits and that were left in place.
     retained_count: int = 0
+    # Whether the input held a landmark or a long trail, from which waypoints are derived.
+    has_waypoint_inputs: bool = False
     rejections: list[Rejection] = field(default_factory=list)
 
     @property

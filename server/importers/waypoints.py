@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
+from typing import Any
 
 import numpy as np
 from django.contrib.gis.geos import Polygon
@@ -37,26 +38,36 @@ def refresh_waypoints() -> int:
     """Rebuild the derived waypoints, keep the curated ones, and return the derived count."""
     lock_catalogue()
     for trail in Place.objects.filter(kind=PlaceKind.LONG_TRAIL, removed_at=None):
-        stored = {point.external_id: point for point in trail.waypoints.exclude(external_id="")}
-        has_changed = False
-        for point in derive_waypoints(trail):
-            previous = stored.pop(point.external_id, None)
-            if previous and previous.is_curated:
-                continue
-            point.pk = previous.pk if previous else None
-            changed_fields = find_changed_fields(point, previous)
-            if changed_fields:
-                point.save()
-            has_changed |= bool(changed_fields - {"checked_at"})
-        deleted_count, _ = trail.waypoints.filter(external_id__in=stored, is_curated=False).delete()
-        if has_changed or deleted_count:
+        previous_values = list_waypoint_values(trail)
+        line = load_full_line(trail)
+        replace_derived_waypoints(trail, line)
+        relocate_curated_waypoints(trail, line)
+        if list_waypoint_values(trail) != previous_values:
             Place.objects.filter(id=trail.id).update(updated_at=timezone.now())
     return LongTrailPoint.objects.filter(is_curated=False).count()
 
 
-def find_changed_fields(point: LongTrailPoint, previous: LongTrailPoint | None) -> set[str]:
-    previous_values = model_to_dict(previous) if previous else {}
-    return {name for name, _ in model_to_dict(point).items() - previous_values.items()}
+def list_waypoint_values(trail: Place) -> list[dict[str, Any]]:
+    """A newer `checked_at` alone is not a change to the trail."""
+    return [model_to_dict(point, exclude=["checked_at"]) for point in trail.waypoints.all()]
+
+
+def replace_derived_waypoints(trail: Place, line: BaseGeometry) -> None:
+    stored_points = {point.external_id: point for point in trail.waypoints.all()}
+    for point in derive_waypoints(trail, line):
+        stored_point = stored_points.pop(point.external_id, None)
+        if stored_point and stored_point.is_curated:
+            continue
+        point.pk = stored_point.pk if stored_point else None
+        point.save()
+    trail.waypoints.filter(external_id__in=stored_points, is_curated=False).delete()
+
+
+def relocate_curated_waypoints(trail: Place, line: BaseGeometry) -> None:
+    """A reroute changes the mile of every point beyond it."""
+    if points := list(trail.waypoints.filter(is_curated=True)):
+        locate_waypoints(line, points)
+        LongTrailPoint.objects.bulk_update(points, ["mile_from_start", "offset_m"])
 
 
 def load_full_line(trail: Place) -> BaseGeometry:
@@ -74,8 +85,7 @@ def locate_waypoints(line: BaseGeometry, points: list[LongTrailPoint]) -> None:
         point.offset_m = round(offset_m)
 
 
-def derive_waypoints(trail: Place) -> Iterator[LongTrailPoint]:
-    line = load_full_line(trail)
+def derive_waypoints(trail: Place, line: BaseGeometry) -> Iterator[LongTrailPoint]:
     landmarks = Landmark.objects.filter(
         is_listed=True,
         kind__in=WAYPOINT_RULES,

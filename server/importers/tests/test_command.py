@@ -1,13 +1,21 @@
 import json
 import os
 from datetime import UTC, datetime
+from unittest.mock import patch
 
 import pytest
 from django.core.management import CommandError, call_command
 
 from importers.tasks import refresh_park_alerts
-from importers.tests.support import build_nps_park, list_place_names
+from importers.tests.support import (
+    ORIGIN_LAT,
+    ORIGIN_LON,
+    build_nps_park,
+    build_nps_point,
+    list_place_names,
+)
 from places.models import FactSource, ParkAlert
+from places.tests.factories import PlaceFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -24,6 +32,13 @@ def parks_path(tmp_path):
     path = tmp_path / "parks.json"
     path.write_text(json.dumps([build_nps_park(), build_nps_park(parkCode="lost", latitude="")]))
     return path
+
+
+@pytest.fixture
+def park_with_upstream_alert(import_json, respx_mock):
+    import_json("nps_parks", [build_nps_park()])
+    alert = {"parkCode": "test", "title": "Bridge out", "category": "Danger"}
+    respx_mock.get(f"{NPS_API_URL}/alerts").respond(json={"total": "1", "data": [alert]})
 
 
 def test_prints_counts_and_rejection_reasons(parks_path, capsys):
@@ -70,11 +85,24 @@ def test_invalid_argument_is_explained(arguments, expected_message):
         call_command("import_places", *arguments)
 
 
-def test_worker_task_refreshes_park_alerts(import_json, respx_mock):
-    import_json("nps_parks", [build_nps_park()])
-    alert = {"parkCode": "test", "title": "Bridge out", "category": "Danger"}
-    respx_mock.get(f"{NPS_API_URL}/alerts").respond(json={"total": "1", "data": [alert]})
-
+def test_worker_task_refreshes_park_alerts(park_with_upstream_alert):
     refresh_park_alerts(timestamp=0)
 
     assert ParkAlert.objects.get().title == "Bridge out"
+
+
+def test_alert_import_does_not_rebuild_waypoints(park_with_upstream_alert):
+    with patch("importers.management.commands.import_places.refresh_waypoints") as refresh_mock:
+        refresh_park_alerts(timestamp=0)
+
+    refresh_mock.assert_not_called()
+
+
+def test_landmark_import_rebuilds_waypoints(tmp_path):
+    trail = PlaceFactory(kind="longtrail", lon=ORIGIN_LON, lat=ORIGIN_LAT)
+    path = tmp_path / "points.geojson"
+    path.write_text(json.dumps(build_nps_point("Pass Trailhead", "Trailhead", 0, 0)))
+
+    call_command("import_places", "nps_points", "--file", path)
+
+    assert trail.waypoints.get().name == "Pass Trailhead"

@@ -13,6 +13,7 @@ from importers.tests.support import (
 from importers.trails.long_trail import LongTrail, Terminus
 from importers.waypoints import refresh_waypoints
 from places.models import LongTrailPoint, Place, Trail
+from places.tests.factories import LongTrailPointFactory
 
 
 @pytest.fixture
@@ -117,3 +118,23 @@ def test_curated_waypoint_survives_a_refresh(long_trail, import_features):
     refresh_waypoints()
 
     assert LongTrailPoint.objects.get().is_hidden
+
+
+def test_reroute_changes_the_mile_of_a_curated_waypoint(long_trail, import_long_trail):
+    lon, lat = convert_to_degrees(0, 40_000)
+    LongTrailPointFactory(
+        long_trail=long_trail, lon=lon, lat=lat, mile_from_start=24.8, is_curated=True
+    )
+    import_long_trail([(0, 0), (15_000, 20_000), (0, 40_000)])
+
+    refresh_waypoints()
+
+    assert LongTrailPoint.objects.get().mile_from_start == pytest.approx(31, abs=0.1)
+
+
+def test_new_waypoint_marks_the_trail_as_updated(long_trail, import_features):
+    import_features("hydrography", build_feature(create_point(50, 900), FCode=45800))
+
+    refresh_waypoints()
+
+    assert Place.objects.get().updated_at > long_trail.updated_at

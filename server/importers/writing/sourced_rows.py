@@ -29,24 +29,26 @@ def write_sourced_rows(
 ) -> set[str]:
     """Write `rows` and return the external ids whose content, date or listing changed."""
     stored_rows = model._default_manager.filter(source_id=source_key)
-    stored_versions = {
-        external_id: version
-        for external_id, *version in stored_rows.values_list(
-            "external_id", "content_hash", "source_name", "is_listed", "checked_at"
-        )
-    }
+    versions = stored_rows.values_list(
+        "external_id", "content_hash", "source_name", "is_listed", "checked_at", named=True
+    )
+    versions_by_id = {version.external_id: version for version in versions}
     changed_rows, redated_ids = [], set()
     for row in rows:
-        *content, checked_at = stored_versions.get(row["external_id"], [None])
-        if not content:
+        version = versions_by_id.get(row["external_id"])
+        if version is None:
             report.created_count += 1
             changed_rows.append(row)
-        elif content != [row["content_hash"], context.attribution.name, True]:
+        elif (
+            version.content_hash != row["content_hash"]
+            or version.source_name != context.attribution.name
+            or not version.is_listed
+        ):
             report.updated_count += 1
             changed_rows.append(row)
         else:
             report.unchanged_count += 1
-            if checked_at != context.checked_at:
+            if version.checked_at != context.checked_at:
                 redated_ids.add(row["external_id"])
 
     for row in changed_rows:

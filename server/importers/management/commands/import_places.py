@@ -9,7 +9,7 @@ from django.utils import timezone
 from common.geometry import Bounds, parse_bounds
 from importers.normalization.states import parse_states
 from importers.pipeline import run_import
-from importers.report import EXAMPLE_COUNT
+from importers.report import EXAMPLE_COUNT, ImportReport
 from importers.source import ImportContext, Scope, Source, SourceError, SourceNotConfiguredError
 from importers.sources.registry import SOURCES
 from importers.waypoints import refresh_waypoints
@@ -82,22 +82,23 @@ class Command(BaseCommand):
             raise CommandError("--checked-at needs --file")
 
         sources = [source for source in SOURCES.values() if source.key in keys or not keys]
-        failed_keys = []
+        reports, failed_keys = [], []
         for number, source in enumerate(sources, start=1):
             self.stdout.write(f"[{number}/{len(sources)}] {source.key}")
             try:
-                self.import_source(source, options)
+                reports.append(self.import_source(source, options))
             except SourceError as error:
                 if isinstance(error, SourceNotConfiguredError) and not keys:
                     self.write_detail(f"skipped: {error}")
                 else:
                     self.stderr.write(f"  {source.key} failed and changed nothing: {error}")
                     failed_keys.append(source.key)
-        self.stdout.write(f"{refresh_waypoints():,} long-trail waypoints")
+        if any(report.has_waypoint_inputs for report in reports):
+            self.stdout.write(f"{refresh_waypoints():,} long-trail waypoints")
         if failed_keys:
             raise CommandError(f"failed sources: {', '.join(failed_keys)}")
 
-    def import_source(self, source: Source, options: dict[str, Any]) -> None:
+    def import_source(self, source: Source, options: dict[str, Any]) -> ImportReport:
         paths = tuple(options["file"] or ())
         file_dates = (datetime.fromtimestamp(path.stat().st_mtime, UTC) for path in paths)
         context = ImportContext(
@@ -111,6 +112,7 @@ class Command(BaseCommand):
         self.write_detail(report.format_summary())
         for line in report.format_details(None if options["verbosity"] > 1 else EXAMPLE_COUNT):
             self.write_detail(line)
+        return report
 
     def write_detail(self, message: str) -> None:
         self.stdout.write(f"  {message}")
