@@ -1,7 +1,9 @@
 """Validates and repairs coordinates against state boundaries. Distances are in degrees."""
 
 import math
+from collections.abc import Sequence
 from functools import cache
+from itertools import compress
 from pathlib import Path
 
 import pyogrio.raw
@@ -11,9 +13,10 @@ from shapely.geometry.base import BaseGeometry
 from common.geometry import Bounds
 from importers.records import RowError
 
-# The boundaries are generalized to a few kilometers and omit small islands.
-BORDER_TOLERANCE = 0.03
+# The boundaries are generalized to about a kilometer and omit small islands.
+BORDER_TOLERANCE = 0.01
 COAST_TOLERANCE = 0.35
+REPAIR_TOLERANCE = 0.03
 # A source often gives the state of the managing office, which can be across a border.
 OFFICE_TOLERANCE = 1.0
 
@@ -56,24 +59,23 @@ def get_state_bounds(state_code: str) -> Bounds:
 
 def find_state(point: shapely.Point, claimed_states: tuple[str, ...]) -> str | None:
     """Return the state of `point`, or None if it is abroad or far from every claimed state."""
-    boundaries = load_boundaries()
-    if state_code := find_confirming_state(point, claimed_states):
-        return state_code
-    if claimed_states and not find_confirming_state(point, claimed_states, OFFICE_TOLERANCE):
+    if claimed_states and not find_nearest_state(point, claimed_states, OFFICE_TOLERANCE):
         return None
-    codes, geometries = list(boundaries), list(boundaries.values())
-    if (is_inside := shapely.intersects(geometries, point)).any():
-        return codes[is_inside.argmax()]
-    distances = shapely.distance(geometries, point)
-    return codes[distances.argmin()] if distances.min() <= COAST_TOLERANCE else None
+    return (
+        find_nearest_state(point, claimed_states, BORDER_TOLERANCE)
+        or find_nearest_state(point, STATE_CODES, 0)
+        or find_nearest_state(point, claimed_states, COAST_TOLERANCE)
+        or find_nearest_state(point, STATE_CODES, COAST_TOLERANCE)
+    )
 
 
-def find_confirming_state(
-    point: shapely.Point, state_codes: tuple[str, ...], tolerance: float = BORDER_TOLERANCE
+def find_nearest_state(
+    point: shapely.Point, state_codes: Sequence[str], max_distance: float
 ) -> str | None:
     boundaries = load_boundaries()
-    nearby = [code for code in state_codes if shapely.dwithin(boundaries[code], point, tolerance)]
-    return max(nearby, key=lambda code: boundaries[code].intersects(point), default=None)
+    is_near = shapely.dwithin([boundaries[code] for code in state_codes], point, max_distance)
+    nearby_codes = compress(state_codes, is_near)
+    return min(nearby_codes, key=lambda code: boundaries[code].distance(point), default=None)
 
 
 def validate_point(
@@ -87,7 +89,7 @@ def validate_point(
         return point, state_code
     # Lost sign; swapped axes; both; swapped, with the longitude folded into a latitude's range.
     for repaired_point in map(shapely.Point, [(-x, y), (y, x), (-y, x), (-180 - y, x)]):
-        if state_code := find_confirming_state(repaired_point, claimed_states):
+        if state_code := find_nearest_state(repaired_point, claimed_states, REPAIR_TOLERANCE):
             return repaired_point, state_code
     raise create_location_error(claimed_states)
 

@@ -25,6 +25,8 @@ LAYER = Layer(
 CLOSED_ACCESS_CODE = "XA"
 NON_PARK_PATTERN = re.compile(r"\b(access (site|area)|boat (ramp|launch)|easement|unknown)\b", re.I)
 BOUNDARY_TOLERANCE_DEGREES = 0.0002
+MAX_SLIVER_AREA_FRACTION = 0.1
+MAX_SLIVER_GAP_DEGREES = 0.001
 
 
 @dataclass
@@ -40,7 +42,7 @@ def read_items(context: ImportContext) -> Iterator[Item]:
             yield parcel
         else:
             parcels_by_park[get_park_id(parcel.feature)].append(parcel)
-    yield from map(merge_parcels, parcels_by_park.values())
+    yield from reject_slivers([merge_parcels(parcels) for parcels in parcels_by_park.values()])
 
 
 def get_park_id(feature: Feature) -> str:
@@ -82,6 +84,22 @@ def merge_parcels(parcels: list[Parcel]) -> PlaceRecord:
         methods={"area_acres": "Total of mapped parcels"},
         claimed_states=parse_states(feature.get("state_nm")),
     )
+
+
+def reject_slivers(parks: list[PlaceRecord]) -> Iterator[PlaceRecord | Rejection]:
+    """PAD-US cuts parcels at state lines, which leaves a strip of a park in the next state."""
+    boundaries_by_name = defaultdict(list)
+    for park in parks:
+        boundaries_by_name[park.facts["name"]].append(park.geometry)
+    for park in parks:
+        if any(
+            park.geometry.area < MAX_SLIVER_AREA_FRACTION * boundary.area
+            and park.geometry.dwithin(boundary, MAX_SLIVER_GAP_DEGREES)
+            for boundary in boundaries_by_name[park.facts["name"]]
+        ):
+            yield Rejection(park.external_id, "sliver of an adjoining park", keeps_stored_row=False)
+        else:
+            yield park
 
 
 SOURCE = Source("state_parks", USGS, "State parks and their boundaries (PAD-US)", 40, read_items)

@@ -17,6 +17,8 @@ BOOKING_URL = "https://www.recreation.gov/camping/campgrounds/1"
         ({"name": "Aspen Flat Group", "x_m": 100}, 2),
         ({"name": "Cedar Grove", "x_m": 10}, 2),
         ({"name": "Aspen Horse Camp", "x_m": 900, "booking_url": BOOKING_URL}, 1),
+        ({"name": "Aspen Flat", "x_m": 35_000, "booking_url": BOOKING_URL}, 1),
+        ({"name": "Aspen Flat Cabin", "x_m": 35_000, "booking_url": BOOKING_URL}, 2),
         ({"name": "Aspen Flat", "x_m": 900, "type": "dispersed"}, 2),
     ],
 )

@@ -86,6 +86,7 @@ def test_rejects_a_coordinate_that_no_state_confirms(position, states, expected_
         ((144.7, 13.45), ("GU",), "GU"),
         ((-110.5, 44.6), ("ID", "MT", "WY"), "WY"),
         ((-119.8, 39.3), ("CA",), "NV"),
+        ((-114.494, 32.896), ("AZ",), "CA"),
     ],
 )
 def test_state_is_the_one_that_holds_the_point(position, states, expected_state):

@@ -33,10 +33,10 @@ def build_forest_site(**properties):
     return build_feature(create_point(), **defaults | properties)
 
 
-def build_parcel(x_m):
-    boundary = create_point(x_m).buffer(0.004)
+def build_parcel(x_m, radius_deg=0.004, state_code="CA"):
+    boundary = create_point(x_m).buffer(radius_deg)
     return build_feature(
-        boundary, Unit_Nm="Oak State Park", State_Nm="CA", Des_Tp="SP", GIS_Acres=120
+        boundary, Unit_Nm="Oak State Park", State_Nm=state_code, Des_Tp="SP", GIS_Acres=120
     )
 
 
@@ -174,6 +174,15 @@ def test_parcels_of_one_state_park_are_merged(import_features):
     import_features("state_parks", build_parcel(0), build_parcel(2000))
 
     assert (list_place_names(), Park.objects.get().area_acres) == (["Oak State Park"], 240)
+
+
+@pytest.mark.parametrize(("radius_deg", "expected_park_count"), [(0.0005, 1), (0.003, 2)])
+def test_parcel_across_a_state_line_is_a_park_unless_it_is_a_sliver(
+    import_features, radius_deg, expected_park_count
+):
+    import_features("state_parks", build_parcel(0), build_parcel(380, radius_deg, "NV"))
+
+    assert Park.objects.count() == expected_park_count
 
 
 def test_campground_inside_a_state_park_is_found_by_the_parks_name(import_features, api_client):

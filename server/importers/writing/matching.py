@@ -1,5 +1,6 @@
 """Recognizes a place that another source, or an earlier id of the same source, has created."""
 
+from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 
@@ -7,6 +8,7 @@ import numpy as np
 import shapely
 from django.contrib.gis.db.models.functions import Centroid
 from django.contrib.gis.geos import Polygon
+from django.db.models import Q
 from scipy.spatial import KDTree
 
 from common.geometry import convert_to_shapely
@@ -54,11 +56,16 @@ def match_records(new_records: dict[str, PlaceRecord], claimed_ids: set[str]) ->
     candidates = [*load_candidates(subjects), *subjects]
     positions = convert_to_cartesian(np.array([candidate.center for candidate in candidates]))
     tree = KDTree(positions)
+    indexes_by_booking_url = defaultdict(list)
+    for index, candidate in enumerate(candidates):
+        if candidate.booking_url:
+            indexes_by_booking_url[candidate.booking_url].append(index)
     claimed_ids = set(claimed_ids)
     matches = {}
     for index, subject in enumerate(subjects, start=len(candidates) - len(subjects)):
-        nearby = np.array(tree.query_ball_point(positions[index], SAME_NAME_DISTANCE_M))
-        earlier = nearby[nearby < index]
+        nearby = tree.query_ball_point(positions[index], SAME_NAME_DISTANCE_M)
+        related = np.unique([*nearby, *indexes_by_booking_url[subject.booking_url]])
+        earlier = related[related < index]
         distances_m = np.linalg.norm(positions[earlier] - positions[index], axis=1)
         record = new_records[subject.place_id]
         duplicates = [
@@ -107,7 +114,8 @@ def is_same_campground(
         return has_same_name and distance_m <= DISPERSED_DISTANCE_M
     has_shared_word = bool(subject.name_key & other.name_key)
     if subject.booking_url and subject.booking_url == other.booking_url and has_shared_word:
-        return True
+        # One mistyped digit puts Recreation.gov's Cape Point Campground 35 km from the park's.
+        return has_same_name or distance_m <= SAME_NAME_DISTANCE_M
     has_similar_name = (
         has_shared_word
         and (subject.name_key <= other.name_key or other.name_key <= subject.name_key)
@@ -131,9 +139,11 @@ def describe_record(place_id: str, record: PlaceRecord) -> Candidate:
 
 def load_candidates(subjects: list[Candidate]) -> Iterator[Candidate]:
     box = shapely.MultiPoint([subject.center for subject in subjects]).envelope
+    booking_urls = {subject.booking_url for subject in subjects} - {""}
     places = Place.objects.filter(
+        Q(geometry__bboverlaps=Polygon.from_bbox(box.buffer(SEARCH_MARGIN_DEGREES).bounds))
+        | Q(campground__booking_url__in=booking_urls),
         kind__in={subject.kind for subject in subjects},
-        geometry__bboverlaps=Polygon.from_bbox(box.buffer(SEARCH_MARGIN_DEGREES).bounds),
     )
     for row in places.values(
         "id",
