@@ -2545,10 +2545,11 @@ components:
           - check_in
           - track_point
           - sos
+          - sos_ended
           - help
           - help_canceled
           type: string
-          x-spec-enum-id: 2de16bf3eb25adc0
+          x-spec-enum-id: ea9d7e0441b983a3
           readOnly: true
         message:
           type: string
@@ -2797,6 +2798,9 @@ components:
           type: number
           format: double
           nullable: true
+        parkName:
+          type: string
+          description: The park that issued a notice.
       required:
       - distanceM
       - hazard
@@ -3033,6 +3037,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FeedStatus'
+        crossedParkNames:
+          type: array
+          items:
+            type: string
+          description: If not empty, closures were checked only in these parks along
+            the route.
       required:
       - feeds
       - findings

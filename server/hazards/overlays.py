@@ -1,35 +1,38 @@
 """Hazard areas for the map, clipped to a box and simplified for a zoom."""
 
-from dataclasses import dataclass
+from typing import Any
 
-import shapely
-from django.contrib.gis.geos import GEOSGeometry, Polygon
+from django.contrib.gis.db.models import GeometryField
+from django.contrib.gis.db.models.functions import AsGeoJSON, Envelope, GeomOutputGeoFunc, IsEmpty
+from django.contrib.gis.geos import Polygon
+from django.db.models.functions import Coalesce
 
-from common.geometry import Bounds, convert_to_geos, convert_to_shapely
+from common.geometry import WGS84_SRID, Bounds
+from common.serializers import COORDINATE_DECIMAL_COUNT
 from hazards.models import FeedName, Hazard
-from hazards.polygons import simplify_polygons
 
 MAX_COARSE_ZOOM = 5
 DEGREES_PER_PIXEL_AT_ZOOM_0 = 360 / 512
 
 
-@dataclass(frozen=True)
-class HazardArea:
-    id: int
-    kind: str
-    title: str
-    geometry: GEOSGeometry
+class ClipByBox2D(GeomOutputGeoFunc):
+    geom_param_pos = (0, 1)
 
 
-def list_hazard_areas(feed_name: FeedName, bounds: Bounds, zoom: int) -> list[HazardArea]:
-    column = "coarse_geometry" if zoom <= MAX_COARSE_ZOOM else "geometry"
-    hazards = Hazard.objects.filter_active().filter(
-        feed_name=feed_name, geometry__bboverlaps=Polygon.from_bbox(bounds)
+class Simplify(GeomOutputGeoFunc):
+    """NULL if the whole geometry is smaller than the tolerance."""
+
+
+def list_hazard_areas(feed_name: FeedName, bounds: Bounds, zoom: int) -> list[Any]:
+    """Return rows of `id`, `kind`, `title` and `geojson`. An area under a pixel becomes its box."""
+    box = Polygon.from_bbox(bounds)
+    box.srid = WGS84_SRID
+    clipped = ClipByBox2D("coarse_geometry" if zoom <= MAX_COARSE_ZOOM else "geometry", box)
+    outline = Coalesce(
+        Simplify(clipped, DEGREES_PER_PIXEL_AT_ZOOM_0 / 2**zoom),
+        Envelope(clipped),
+        output_field=GeometryField(),
     )
-    areas = []
-    for hazard_id, kind, title, geometry in hazards.values_list("id", "kind", "title", column):
-        clipped_geometry = shapely.clip_by_rect(convert_to_shapely(geometry), *bounds)
-        polygons = simplify_polygons(clipped_geometry, DEGREES_PER_PIXEL_AT_ZOOM_0 / 2**zoom)
-        if not polygons.is_empty:
-            areas.append(HazardArea(hazard_id, kind, title, convert_to_geos(polygons)))
-    return areas
+    hazards = Hazard.objects.filter_active().filter(feed_name=feed_name, geometry__bboverlaps=box)
+    geojson = AsGeoJSON(outline, precision=COORDINATE_DECIMAL_COUNT)
+    return list(hazards.exclude(IsEmpty(clipped)).values("id", "kind", "title", geojson=geojson))

@@ -2,24 +2,23 @@
 
 from dataclasses import dataclass, replace
 
-import numpy as np
-import shapely
-from django.contrib.gis.db.models import GeometryField
-from django.contrib.gis.geos import GEOSGeometry, Polygon
-from django.db.models import FloatField, Func, Q, Value
-from django.db.models.functions import Cast
-from pyproj import Geod
+from django.contrib.gis.geos import Polygon
+from django.db.models import Q
+from shapely.geometry.base import BaseGeometry
 
 from common.geometry import METERS_PER_MILE, convert_to_shapely, expand_bounds
 from hazards.feed_status import FeedStatus, get_feed_status
 from hazards.models import FeedName, Hazard, HazardKind
-from hazards.park_notices import get_park_notice_status, list_park_notices
+from hazards.park_notices import build_park_notice_status, find_checked_parks, list_park_notices
+from hazards.proximity import AreaLocator
 from places.models import Place, PlaceKind
 
-NEARBY_FIRE_DISTANCE_M = 10 * METERS_PER_MILE
+# A weather alert is reported only where it covers part of the place.
+MAX_DISTANCE_M_BY_FEED = {FeedName.WILDFIRE: 10 * METERS_PER_MILE, FeedName.WEATHER: 0}
+# Search boxes are computed on a sphere, and distances on the ellipsoid.
+SEARCH_PADDING_M = 200
 # An alert this close whose zones did not all resolve may cover the place.
 UNRESOLVED_ZONE_MARGIN_M = 100_000
-WGS84_ELLIPSOID = Geod(ellps="WGS84")
 
 
 @dataclass(frozen=True)
@@ -29,102 +28,73 @@ class Finding:
     distance_m: float | None = None
     # How far along a route it first meets the hazard.
     route_distance_m: float | None = None
+    # The park that issued a notice.
+    park_name: str = ""
 
 
 @dataclass(frozen=True)
 class HazardReport:
     findings: list[Finding]
     feeds: list[FeedStatus]
+    # If not empty, closures were checked in these parks only, and the route runs beyond them.
+    crossed_park_names: list[str]
 
 
 def build_place_report(place: Place) -> HazardReport:
-    park_id = place.id if place.kind == PlaceKind.PARK else place.park_id
-    return build_hazard_report(place.geometry, park_id, place.state_code)
+    return build_hazard_report(place, convert_to_shapely(place.geometry), get_true_length_m(place))
 
 
-def build_hazard_report(
-    geometry: GEOSGeometry, park_id: str | None, state_code: str = ""
-) -> HazardReport:
-    """Return the hazards of the EPSG:4326 `geometry`, most urgent first, and each feed's status."""
-    findings = [*find_fires(geometry), *find_weather_alerts(geometry)]
+def get_true_length_m(place: Place) -> float | None:
+    """Return the length of a long trail, whose stored line is simplified and up to 4% shorter."""
+    is_long_trail = place.kind == PlaceKind.LONG_TRAIL and hasattr(place, "trail")
+    return place.trail.length_m if is_long_trail else None
+
+
+def build_hazard_report(place: Place, shape: BaseGeometry, length_m: float | None) -> HazardReport:
+    """Return the hazards of `shape`, most urgent first. `place` supplies the park and state."""
+    locator = AreaLocator(shape, length_m)
+    findings = [*find_hazards(FeedName.WILDFIRE, locator), *find_hazards(FeedName.WEATHER, locator)]
     findings.sort(
         key=lambda finding: (finding.distance_m, HazardKind.values.index(finding.hazard.kind))
     )
-    weather_status = get_feed_status(FeedName.WEATHER)
-    if has_unresolved_alert(geometry, state_code):
-        weather_status = replace(weather_status, current_until=None)
-    feeds = [get_feed_status(FeedName.WILDFIRE), weather_status]
-    if park_id:
-        findings += map(Finding, list_park_notices(park_id))
-        feeds.append(get_park_notice_status(park_id))
-    return HazardReport(findings, feeds)
+    feeds = [get_feed_status(FeedName.WILDFIRE), get_weather_status(shape, place.state_code)]
+    if checked_parks := find_checked_parks(place, shape):
+        feeds.append(build_park_notice_status(checked_parks))
+    parks = [checked_park.place for checked_park in checked_parks]
+    for park in parks:
+        findings += [Finding(notice, park_name=park.name) for notice in list_park_notices(park)]
+    crossed_park_names = [park.name for park in parks if park.id not in (place.id, place.park_id)]
+    return HazardReport(findings, feeds, crossed_park_names)
 
 
-def build_search_box(geometry: GEOSGeometry, margin_m: float) -> Polygon:
-    return Polygon.from_bbox(expand_bounds(geometry.extent, margin_m))
+def build_search_box(shape: BaseGeometry, margin_m: float) -> Polygon:
+    return Polygon.from_bbox(expand_bounds(shape.bounds, margin_m))
 
 
-def find_fires(geometry: GEOSGeometry) -> list[Finding]:
-    geography_field = GeometryField(geography=True)
-    distance_m = Func(
-        Cast("geometry", geography_field),
-        Cast(Value(geometry, GeometryField()), geography_field),
-        function="ST_Distance",
-        output_field=FloatField(),
+def find_hazards(feed_name: FeedName, locator: AreaLocator) -> list[Finding]:
+    max_distance_m = MAX_DISTANCE_M_BY_FEED[feed_name]
+    margin_m = max_distance_m + SEARCH_PADDING_M
+    hazards = Hazard.objects.filter_active().filter(
+        feed_name=feed_name, geometry__bboverlaps=build_search_box(locator.geometry, margin_m)
     )
-    fires = Hazard.objects.filter(
-        feed_name=FeedName.WILDFIRE,
-        geometry__bboverlaps=build_search_box(geometry, NEARBY_FIRE_DISTANCE_M * 1.1),
-    ).annotate(distance_m=distance_m)
-    return [
-        Finding(fire, fire.distance_m, locate_on_route(geometry, fire))
-        for fire in fires
-        if fire.distance_m <= NEARBY_FIRE_DISTANCE_M
-    ]
+    findings = []
+    for hazard in hazards.defer("coarse_geometry").order_by("starts_at"):
+        assert hazard.geometry is not None
+        area = convert_to_shapely(hazard.geometry)
+        distance_m = locator.measure_distance(area, margin_m)
+        if distance_m <= max_distance_m:
+            route_distance_m = locator.measure_route_to_entry(area) if distance_m == 0 else None
+            findings.append(Finding(hazard, distance_m, route_distance_m))
+    return findings
 
 
-def find_weather_alerts(geometry: GEOSGeometry) -> list[Finding]:
-    alerts = Hazard.objects.filter_active().filter(
-        feed_name=FeedName.WEATHER, geometry__intersects=geometry
-    )
-    return [
-        Finding(alert, 0, locate_on_route(geometry, alert))
-        for alert in alerts.order_by("starts_at")
-    ]
-
-
-def has_unresolved_alert(geometry: GEOSGeometry, state_code: str) -> bool:
-    is_close = Q(geometry__bboverlaps=build_search_box(geometry, UNRESOLVED_ZONE_MARGIN_M))
+def get_weather_status(shape: BaseGeometry, state_code: str) -> FeedStatus:
+    """Return the feed's status, as failed if an alert with an unresolved zone may cover `shape`."""
+    status = get_feed_status(FeedName.WEATHER)
+    is_close = Q(geometry__bboverlaps=build_search_box(shape, UNRESOLVED_ZONE_MARGIN_M))
     # A zone's code starts with its state.
     is_unlocated_in_state = Q(geometry=None, unresolved_zone_ids__contains=f"/{state_code}")
-    alerts = Hazard.objects.filter_active().exclude(unresolved_zone_ids="")
-    return alerts.filter(is_close | is_unlocated_in_state).exists()
-
-
-def locate_on_route(geometry: GEOSGeometry, hazard: Hazard) -> float | None:
-    """Return the distance at which a route first enters `hazard`. Gaps add no distance."""
-    if geometry.dims != 1 or hazard.geometry is None:
-        return None
-    lines = shapely.get_parts(convert_to_shapely(geometry))
-    coordinates, line_indexes = shapely.get_coordinates(lines, return_index=True)
-    is_step = np.diff(line_indexes) == 0
-    starts, ends = coordinates[:-1][is_step], coordinates[1:][is_step]
-    area = convert_to_shapely(hazard.geometry)
-    # A long trail has 200,000 steps, so only those within the area's bounds become geometries.
-    is_near = (
-        (np.maximum(starts, ends) >= area.bounds[:2])
-        & (np.minimum(starts, ends) <= area.bounds[2:])
-    ).all(axis=1)
-    steps = np.full(len(starts), None)
-    steps[is_near] = shapely.linestrings(np.stack([starts, ends], axis=1)[is_near])
-    shapely.prepare(area)
-    crossing_indexes = np.flatnonzero(shapely.intersects(area, steps))
-    if len(crossing_indexes) == 0:
-        return None
-    index = crossing_indexes[0]
-    crossings = shapely.points(shapely.get_coordinates(steps[index].intersection(area)))
-    fraction = np.min(
-        shapely.line_locate_point(steps[index], crossings, normalized=True), initial=1
-    )
-    _, _, step_lengths_m = WGS84_ELLIPSOID.inv(*starts[: index + 1].T, *ends[: index + 1].T)
-    return float(step_lengths_m[:index].sum() + np.nan_to_num(fraction) * step_lengths_m[index])
+    unresolved_alerts = Hazard.objects.filter_active().exclude(unresolved_zone_ids="")
+    if unresolved_alerts.filter(is_close | is_unlocated_in_state).exists():
+        return replace(status, current_until=None)
+    return status

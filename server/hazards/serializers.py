@@ -1,11 +1,12 @@
+import json
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from common.serializers import BoundsField, GeometryField
 from hazards.feed_status import FeedStatus
 from hazards.models import FeedName, Hazard, HazardKind
-from hazards.overlays import HazardArea
 from hazards.reports import Finding, HazardReport
 
 
@@ -35,11 +36,21 @@ class FindingSerializer(serializers.Serializer[Finding]):
     hazard = HazardSerializer()
     distanceM = serializers.FloatField(source="distance_m", allow_null=True)
     routeDistanceM = serializers.FloatField(source="route_distance_m", allow_null=True)
+    # Optional, like crossedParkNames, because a report that a phone has stored can lack it.
+    parkName = serializers.CharField(
+        source="park_name", required=False, help_text="The park that issued a notice."
+    )
 
 
 class HazardReportSerializer(serializers.Serializer[HazardReport]):
     findings = FindingSerializer(many=True)
     feeds = FeedStatusSerializer(many=True)
+    crossedParkNames = serializers.ListField(
+        source="crossed_park_names",
+        child=serializers.CharField(),
+        required=False,
+        help_text="If not empty, closures were checked only in these parks along the route.",
+    )
 
 
 class HazardOverlayQuerySerializer(serializers.Serializer[Any]):
@@ -48,11 +59,17 @@ class HazardOverlayQuerySerializer(serializers.Serializer[Any]):
     zoom = serializers.IntegerField(min_value=0, max_value=22)
 
 
-class HazardAreaSerializer(serializers.Serializer[HazardArea]):
+@extend_schema_field(GeometryField)
+class GeoJSONTextField(serializers.Field[str, Any, Any, Any]):
+    def to_representation(self, value: str) -> Any:
+        return json.loads(value)
+
+
+class HazardAreaSerializer(serializers.Serializer[Any]):
     id = serializers.IntegerField()
     kind = serializers.ChoiceField(HazardKind.choices)
     title = serializers.CharField()
-    geometry = GeometryField()
+    geometry = GeoJSONTextField(source="geojson")
 
 
 class HazardOverlaySerializer(serializers.Serializer[Any]):

@@ -40,7 +40,7 @@ class PlaceForecastView(PublicAPIView):
     )
     def get(self, request: Request, place_id: str) -> Response:
         """Return the forecast at a place's trailhead or entrance."""
-        point = get_place_or_404(Place.objects.all(), place_id).point
+        point = get_place_or_404(Place.objects.only("point"), place_id).point
         forecast = get_forecast(point.x, point.y)
         body = {
             "sourceName": get_source_name(FeedName.WEATHER),

@@ -38,6 +38,7 @@ class CheckInKind(models.TextChoices):
     CHECK_IN = "check_in", "Checked in"
     TRACK_POINT = "track_point", "Position update"
     SOS = "sos", "SOS"
+    SOS_ENDED = "sos_ended", "No longer in SOS mode"
     HELP = "help", "Asked for help"
     HELP_CANCELED = "help_canceled", "Canceled the help request"
 

@@ -8,12 +8,13 @@ from django.db.models.functions import Coalesce
 from django.utils import timezone
 from shapely.geometry.base import BaseGeometry
 
-from common.geometry import METERS_PER_MILE, convert_to_geos, convert_to_shapely
+from common.geometry import METERS_PER_MILE, convert_to_shapely
 from common.time_zones import find_time_zone
-from hazards.reports import build_hazard_report
+from hazards.reports import build_hazard_report, get_true_length_m
+from live_shares.emergencies import find_emergency
 from live_shares.models import CheckIn, CheckInKind, LiveShare, MessengerStatus
 from live_shares.page_map import build_geojson, build_outline, list_shapes
-from live_shares.route_position import locate_on_route
+from live_shares.route_position import RoutePosition, locate_on_route
 from places.models import Place
 
 OVERDUE_DELAY = timedelta(hours=2)
@@ -23,7 +24,6 @@ COARSE_ACCURACY_M = 100
 MAX_LISTED_CHECK_IN_COUNT = 100
 MAX_DRAWN_POSITION_COUNT = 1000
 MAX_LISTED_PASS_COUNT = 4
-HELP_KINDS = [CheckInKind.HELP, CheckInKind.HELP_CANCELED]
 
 
 def build_page_context(share: LiveShare) -> dict[str, Any]:
@@ -35,7 +35,10 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
     )
     located_check_ins = list(positions[:MAX_DRAWN_POSITION_COUNT])
     messages = check_ins.exclude(kind=CheckInKind.TRACK_POINT)
+    emergency = find_emergency(check_ins)
+    place = share.place or Place()
     route = get_route(share)
+    length_m = None if share.planned_route else get_true_length_m(place)
     context: dict[str, Any] = {
         "share": share,
         "hiker_name": share.user.get_display_name() or "Your hiker",
@@ -43,21 +46,19 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
         "time_zone": "UTC",
         "is_late": now > share.expected_return,
         "is_overdue": now >= share.expected_return + OVERDUE_DELAY,
-        "emergency": check_ins.filter(kind=CheckInKind.SOS).first()
-        or check_ins.filter(kind__in=HELP_KINDS).first(),
+        "emergency": emergency,
+        "has_active_emergency": emergency and not emergency.ended_at,
         "check_ins": messages[:MAX_LISTED_CHECK_IN_COUNT],
         "unlisted_check_in_count": max(messages.count() - MAX_LISTED_CHECK_IN_COUNT, 0),
         "is_messenger_unchecked": is_messenger_unchecked(share),
         "agency": find_agency_contact(share),
     }
     if route:
-        place = share.place or Place()
-        hazards = context["hazards"] = build_hazard_report(
-            convert_to_geos(route), place.park_id, place.state_code
-        )
+        hazards = build_hazard_report(place, route, length_m)
+        context["hazards"] = hazards
         context["are_hazard_feeds_current"] = all(feed.is_current for feed in hazards.feeds)
     if located_check_ins:
-        context["position"] = describe_position(located_check_ins[0], route)
+        context["position"] = describe_position(located_check_ins[0], route, length_m)
     if shapes := list_shapes(route, located_check_ins):
         _, last_shape = shapes[-1]
         context |= {
@@ -90,21 +91,23 @@ def find_agency_contact(share: LiveShare) -> dict[str, str] | None:
     return None
 
 
-def describe_position(check_in: CheckIn, route: BaseGeometry | None) -> dict[str, Any]:
+def describe_position(
+    check_in: CheckIn, route: BaseGeometry | None, length_m: float | None
+) -> dict[str, Any]:
     assert check_in.point is not None
     lon, lat = check_in.point.coords
     accuracy_m = check_in.accuracy_m or 0
+    route_position = locate_on_route(route, lon, lat, length_m) if route else None
     return {
         "check_in": check_in,
         "located_at": check_in.located_at or check_in.created_at,
         "coordinates": f"{lat:.5f}, {lon:.5f}",
         "accuracy_miles": format_miles(accuracy_m) if accuracy_m > COARSE_ACCURACY_M else None,
-        "route_text": describe_route_position(route, lon, lat) if route else None,
+        "route_text": describe_route_position(route_position) if route_position else None,
     }
 
 
-def describe_route_position(route: BaseGeometry, lon: float, lat: float) -> str:
-    position = locate_on_route(route, lon, lat)
+def describe_route_position(position: RoutePosition) -> str:
     miles = " or ".join(map(format_miles, position.distances_from_start_m[:MAX_LISTED_PASS_COUNT]))
     text = f"mile {miles} of {format_miles(position.route_length_m)}"
     if position.offset_m > OFF_ROUTE_THRESHOLD_M:

@@ -26,11 +26,16 @@ class RoutePosition:
     route_length_m: float
 
 
-def locate_on_route(route: BaseGeometry, lon: float, lat: float) -> RoutePosition:
+def locate_on_route(
+    route: BaseGeometry, lon: float, lat: float, length_m: float | None
+) -> RoutePosition:
+    """`length_m` is the true length of a simplified route, to which distances are scaled."""
     lines = [shapely.get_coordinates(line) for line in shapely.get_parts(route)]
     starts = np.concatenate([line[:-1] for line in lines])
     ends = np.concatenate([line[1:] for line in lines])
     lengths_m = np.concatenate([sphere.line_lengths(line[:, 0], line[:, 1]) for line in lines])
+    if length_m:
+        lengths_m *= length_m / lengths_m.sum()
 
     # Each segment in meters, on a plane whose origin is the position.
     scale = METERS_PER_DEGREE * np.array([np.cos(np.radians(lat)), 1])

@@ -7,8 +7,8 @@ from urllib.parse import urlsplit
 
 from django.utils import timezone
 
-from common.http import fetch_json
-from hazards.feeds.polling import FEED_ERRORS
+from common.http import UpstreamError, fetch_json
+from common.upstream_parsing import reject_malformed_response
 from hazards.feeds.weather_zones import NWS_API_URL
 from hazards.models import Forecast
 
@@ -27,8 +27,8 @@ def get_forecast(lon: float, lat: float) -> Forecast | None:
         return stored_forecast
     try:
         return fetch_forecast(point)
-    except FEED_ERRORS as error:
-        logger.warning("forecast for point %s is unavailable: %r", point, error)
+    except UpstreamError as error:
+        logger.warning("forecast for point %s is unavailable: %s", point, error)
         return stored_forecast
 
 
@@ -36,6 +36,7 @@ def fetch_properties(path: str) -> Any:
     return fetch_json(f"{NWS_API_URL}{path}", timeout_s=REQUEST_TIMEOUT_S)["properties"]
 
 
+@reject_malformed_response("National Weather Service")
 def fetch_forecast(point: str) -> Forecast:
     grid_path = urlsplit(fetch_properties(f"/points/{point}")["forecast"] or "").path
     properties = fetch_properties(grid_path)

@@ -1,12 +1,13 @@
 """Runs a feed's update and records its outcome. A failure changes no stored hazard."""
 
 import logging
-from xml.etree.ElementTree import ParseError
 
 from django.utils import timezone
 from shapely.errors import ShapelyError
 
 from common.http import UpstreamError
+from common.upstream_parsing import reject_malformed_response
+from hazards.feed_status import SOURCE_NAMES
 from hazards.feeds.radar import update_radar_frames
 from hazards.feeds.weather_alerts import update_weather_alerts
 from hazards.feeds.wildfire import update_wildfires
@@ -14,16 +15,6 @@ from hazards.models import Feed, FeedName
 
 logger = logging.getLogger(__name__)
 
-# All but the first are what reading a response of an unexpected shape raises.
-FEED_ERRORS = (
-    UpstreamError,
-    AttributeError,
-    KeyError,
-    ParseError,
-    ShapelyError,
-    TypeError,
-    ValueError,
-)
 UPDATE_FUNCTIONS = {
     FeedName.WILDFIRE: update_wildfires,
     FeedName.WEATHER: update_weather_alerts,
@@ -38,9 +29,10 @@ def record_feed_failure(feed_name: FeedName) -> None:
 def poll_feed(feed_name: FeedName) -> None:
     started_at = timezone.now()
     try:
-        UPDATE_FUNCTIONS[feed_name]()
-    except FEED_ERRORS as error:
-        logger.warning("poll of feed %s failed: %r", feed_name, error)
+        with reject_malformed_response(SOURCE_NAMES[feed_name]):
+            UPDATE_FUNCTIONS[feed_name]()
+    except (ShapelyError, UpstreamError) as error:
+        logger.warning("poll of feed %s failed: %r", feed_name, error.__cause__ or error)
         record_feed_failure(feed_name)
     else:
         values = {"has_failed": False, "checked_at": started_at}

@@ -6,7 +6,8 @@ from hazards.feeds.forecast import get_forecast
 from hazards.feeds.polling import poll_feed
 from hazards.feeds.radar import WMS_URL, list_loop_times
 from hazards.models import FeedName, Hazard
-from hazards.reports import build_hazard_report
+from hazards.reports import build_place_report
+from places.models import Place
 
 SQUARE_METERS_PER_ACRE = 4046.856
 US_EQUAL_AREA_SRID = 5070
@@ -40,7 +41,7 @@ def test_zone_only_alert_covers_places_in_its_zones_only(poll_recorded_alerts):
         Point(-116.87, 36.46, srid=4326),
     )
     titles = [
-        [finding.hazard.title for finding in build_hazard_report(point, None).findings]
+        [finding.hazard.title for finding in build_place_report(Place(geometry=point)).findings]
         for point in (mojave_preserve, death_valley)
     ]
     assert titles == [["Flood Watch"], []]

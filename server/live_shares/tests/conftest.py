@@ -4,9 +4,11 @@ from urllib.parse import urlsplit
 import pytest
 from django.utils import timezone
 
+from live_shares.messengers.polling import poll_due_feeds
 from places.tests.factories import PlaceFactory
 
 START_TIME = datetime(2027, 6, 18, 15, tzinfo=UTC)
+HOST_BY_KIND = {"inreach": "share.garmin.com", "spot": "api.findmespot.com"}
 
 
 @pytest.fixture(autouse=True)
@@ -46,3 +48,17 @@ def check_in(owner):
         return owner.create_record(f"check-ins/{check_in_id}", **defaults | fields)
 
     return send_check_in
+
+
+@pytest.fixture
+def poll_feed(start_share, respx_mock, client, monkeypatch, time_machine):
+    """Start a share linked to a feed, poll it, and return the follower page."""
+    monkeypatch.setattr("live_shares.messengers.polling.sleep", time_machine.shift)
+
+    def get_page(kind, response):
+        respx_mock.get(host=HOST_BY_KIND[kind]).respond(**response)
+        page_path = start_share(messengerKind=kind, messengerFeedId="PrivateFeed")
+        poll_due_feeds(kind)
+        return client.get(page_path).text
+
+    return get_page

@@ -5,8 +5,10 @@ import pytest
 from django.contrib.gis.geos import MultiPolygon, Polygon
 from django.utils import timezone
 
-from hazards.models import Hazard
+from common.geometry import METERS_PER_MILE
+from hazards.models import Feed, Hazard
 from live_shares.tests.conftest import START_TIME
+from places.tests.factories import FactSourceFactory, ParkAlertFactory, PlaceFactory, TrailFactory
 
 OUT_AND_BACK = [[-119.55, 37.73], [-119.55, 37.76], [-119.55, 37.73]]
 
@@ -107,6 +109,29 @@ def test_locates_position_on_route(start_share, check_in, client, position, expe
     assert expected_text in client.get(page_path).text
 
 
+def test_scales_miles_of_long_trail_to_true_length(start_share, check_in, client):
+    TrailFactory(place__id="crest", place__kind="longtrail", length_m=2 * METERS_PER_MILE)
+    page_path = start_share(placeId="crest")
+
+    check_in()
+
+    assert "at mile 1.0 of 2.0" in client.get(page_path).text
+
+
+@pytest.mark.parametrize(
+    "expected_text",
+    ["Granite Park: <strong>Ridge Road is closed", "cover only Granite Park, not the rest"],
+)
+def test_names_park_that_long_trail_crosses(start_share, client, expected_text):
+    park = ParkAlertFactory().park
+    FactSourceFactory(place=park, field="alerts")
+    PlaceFactory(park=park)
+
+    page_path = start_share(placeId=PlaceFactory(kind="longtrail").id)
+
+    assert expected_text in client.get(page_path).text
+
+
 def test_draws_outline_north_up(page_path, client):
     assert '<polyline points="195.0,216.0 195.0,24.0"/>' in client.get(page_path).text
 
@@ -133,6 +158,12 @@ def test_says_when_hazards_were_not_checked(page_path, client):
 
     assert "Couldn’t check" in page
     assert "None reported" not in page
+
+
+def test_dates_stale_hazard_feed(page_path, client):
+    Feed.objects.create(name="wildfire", checked_at=START_TIME - timedelta(hours=3))
+
+    assert "Jun 18, 5:00 AM PDT" in client.get(page_path).text
 
 
 def test_stopped_page_shows_nothing_of_hike(page_path, check_in, owner, client):

@@ -5,61 +5,21 @@ from django.utils import timezone
 
 from live_shares.messengers.polling import poll_due_feeds
 from live_shares.models import CheckIn, LiveShare
-from live_shares.tests.conftest import START_TIME
+from live_shares.tests.conftest import HOST_BY_KIND
+from live_shares.tests.feeds import (
+    build_inreach_feed,
+    build_placemark,
+    build_spot_feed,
+    build_spot_message,
+)
 
 MESSENGER_WARNING = "couldn’t check the satellite messenger"
-HOST_BY_KIND = {"inreach": "share.garmin.com", "spot": "api.findmespot.com"}
-
-
-def build_spot_feed(**fields):
-    message = {
-        "id": 1,
-        "messengerName": "Private Name",
-        "unixTime": START_TIME.timestamp(),
-        "messageType": "OK",
-        "messageContent": "Doing fine",
-        "latitude": 37.735,
-        "longitude": -119.55,
-    }
-    return {
-        "json": {"response": {"feedMessageResponse": {"messages": {"message": message | fields}}}}
-    }
-
-
-def build_inreach_feed(has_fix=True, is_in_emergency=False):
-    text = f"""<kml xmlns="http://www.opengis.net/kml/2.2"><Placemark>
-        <name>Private Name</name>
-        <TimeStamp><when>{START_TIME.isoformat()}</when></TimeStamp>
-        <ExtendedData>
-            <Data name="Valid GPS Fix"><value>{has_fix}</value></Data>
-            <Data name="In Emergency"><value>{is_in_emergency}</value></Data>
-            <Data name="Text"><value>Doing fine</value></Data>
-        </ExtendedData>
-        <Point><coordinates>-119.55,37.735,0</coordinates></Point>
-    </Placemark></kml>"""
-    return {"text": text}
-
-
-@pytest.fixture(autouse=True)
-def skip_sleep(monkeypatch, time_machine):
-    monkeypatch.setattr("live_shares.messengers.polling.sleep", time_machine.shift)
-
-
-@pytest.fixture
-def poll_feed(start_share, respx_mock, client):
-    """Start a share linked to a feed, poll it, and return the follower page."""
-
-    def get_page(kind, response):
-        respx_mock.get(host=HOST_BY_KIND[kind]).respond(**response)
-        page_path = start_share(messengerKind=kind, messengerFeedId="PrivateFeed")
-        poll_due_feeds(kind)
-        return client.get(page_path).text
-
-    return get_page
+SPOT_FEED = build_spot_feed(build_spot_message())
 
 
 @pytest.mark.parametrize(
-    ("kind", "response"), [("spot", build_spot_feed()), ("inreach", build_inreach_feed())]
+    ("kind", "response"),
+    [("spot", SPOT_FEED), ("inreach", build_inreach_feed([build_placemark(text="Doing fine")]))],
 )
 def test_publishes_message_without_identifiers(poll_feed, kind, response):
     page = poll_feed(kind, response)
@@ -71,8 +31,8 @@ def test_publishes_message_without_identifiers(poll_feed, kind, response):
 @pytest.mark.parametrize(
     ("kind", "response"),
     [
-        ("spot", build_spot_feed(latitude=-99999, longitude=-99999)),
-        ("inreach", build_inreach_feed(has_fix=False)),
+        ("spot", build_spot_feed(build_spot_message(latitude=-99999, longitude=-99999))),
+        ("inreach", build_inreach_feed([build_placemark(text="Doing fine", has_fix=False)])),
     ],
 )
 def test_keeps_message_without_its_bad_fix(poll_feed, kind, response):
@@ -81,25 +41,24 @@ def test_keeps_message_without_its_bad_fix(poll_feed, kind, response):
     assert CheckIn.objects.values_list("message", "point").get() == ("Doing fine", None)
 
 
-@pytest.mark.parametrize(
-    ("kind", "response", "expected_heading"),
-    [
-        ("spot", build_spot_feed(messageType="HELP"), "Your hiker asked for help"),
-        ("inreach", build_inreach_feed(is_in_emergency=True), "Your hiker sent an SOS"),
-    ],
-)
-def test_emergency_is_first_heading(poll_feed, kind, response, expected_heading):
-    assert poll_feed(kind, response).split("<h1>")[1].startswith(expected_heading)
-
-
 def test_stores_nothing_from_before_start(poll_feed):
-    poll_feed("spot", build_spot_feed(unixTime=START_TIME.timestamp() - 1))
+    poll_feed("spot", build_spot_feed(build_spot_message(minute=-1)))
 
     assert not CheckIn.objects.exists()
 
 
+def test_reads_single_spot_message_sent_as_object(poll_feed):
+    messages = {"message": build_spot_message()}
+
+    page = poll_feed(
+        "spot", {"json": {"response": {"feedMessageResponse": {"messages": messages}}}}
+    )
+
+    assert "Doing fine" in page
+
+
 def test_drops_repeats(poll_feed, time_machine):
-    poll_feed("spot", build_spot_feed())
+    poll_feed("spot", SPOT_FEED)
 
     time_machine.shift(150)
     poll_due_feeds("spot")
@@ -111,7 +70,7 @@ def test_drops_repeats(poll_feed, time_machine):
 def test_waits_150_seconds_between_calls_to_one_feed(
     poll_feed, start_share, respx_mock, time_machine, elapsed_s, expected_call_count
 ):
-    poll_feed("spot", build_spot_feed())
+    poll_feed("spot", SPOT_FEED)
     start_share("second", messengerKind="spot", messengerFeedId="PrivateFeed")
 
     time_machine.shift(elapsed_s)
@@ -130,7 +89,7 @@ def test_does_not_retry_failed_request(poll_feed, respx_mock, kind):
 def test_waits_2_seconds_between_feeds(poll_feed, start_share):
     start_share("second", messengerKind="spot", messengerFeedId="SecondFeed")
 
-    poll_feed("spot", build_spot_feed())
+    poll_feed("spot", SPOT_FEED)
 
     first_time, second_time = sorted(share.messenger_polled_at for share in LiveShare.objects.all())
     assert (second_time - first_time).total_seconds() >= 2
@@ -144,7 +103,7 @@ def test_page_warns_of_failed_poll(poll_feed):
 def test_page_warns_when_polling_has_stopped(
     poll_feed, client, time_machine, elapsed_minutes, has_warning
 ):
-    poll_feed("spot", build_spot_feed())
+    poll_feed("spot", SPOT_FEED)
 
     time_machine.shift(elapsed_minutes * 60)
 

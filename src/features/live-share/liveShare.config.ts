@@ -31,6 +31,7 @@ export const CHECK_IN_LABELS: Record<CheckIn['kind'], string> = {
   check_in: 'Checked in',
   track_point: 'Position update',
   sos: 'SOS',
+  sos_ended: 'No longer in SOS mode',
   help: 'Asked for help',
   help_canceled: 'Canceled the help request',
 };

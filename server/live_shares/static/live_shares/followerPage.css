@@ -3,8 +3,11 @@
   padding: 14px 16px;
   background: var(--primary-tint);
 }
-.banner h1 {
+.banner :is(h1, a) {
   color: var(--tone);
+}
+.banner p + p {
+  margin-top: 6px;
 }
 .banner.caution {
   --tone: var(--caution);
