@@ -18,5 +18,5 @@ class StubResponse:
     status_code: int = 200
 
 
-def create_json_response(value: Any, status_code: int = 200) -> StubResponse:
-    return StubResponse(json.dumps(value).encode(), status_code=status_code)
+def create_json_response(value: Any) -> StubResponse:
+    return StubResponse(json.dumps(value).encode())
