@@ -9,8 +9,7 @@ import { buildLine, buildPlannedRoute, simulateWalk } from '@test/walkFactories'
 
 import { getRecorder } from '../services/recorder.service';
 
-async function recordHike() {
-  const services = createTestServices();
+async function recordHike(services = createTestServices()) {
   jest.useFakeTimers();
   const fixes = simulateWalk(buildLine('0,0 0,500'));
   await getRecorder(services).startRecording(null);
@@ -84,16 +83,28 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('keeps Check in when little of the map is visible', async () => {
-  const { services } = await createSignedInServices();
-  await getRecorder(services).startRecording(null);
-  await renderApp(services, 'record');
-  await pressButton('Share hike');
-  await pressButton('Start sharing');
-  await screen.findByText('You’re sharing this hike');
-  await pressButton('Back');
-  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), height: 700 } }));
+describe('during a shared hike', () => {
+  beforeEach(async () => {
+    const { services } = await createSignedInServices();
+    await renderApp(await recordHike(services), 'record');
+    await pressButton('Share hike');
+    await pressButton('Start sharing');
+    await screen.findByText('You’re sharing this hike');
+    await pressButton('Back');
+  });
 
-  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  it('leads back to the share once the hike is saved', async () => {
+    await pressButton('Stop');
+    await pressButton('Save');
+    await pressButton('View');
+
+    expect(await screen.findByText('You’re sharing this hike')).toBeOnTheScreen();
+  });
+
+  it('keeps Check in when little of the map is visible', () => {
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), height: 700 } }));
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  });
 });

@@ -11,6 +11,7 @@ import {
   TrackMap,
   validateActivityName,
 } from '@/features/activities';
+import { useLiveShareReminder } from '@/features/live-share';
 import { Button, Card, EmptyState, Screen, useConfirm, useToast } from '@/shared/components';
 import { playSuccessHaptic } from '@/shared/haptics';
 import { useServices } from '@/shared/services';
@@ -30,6 +31,7 @@ export function SaveActivityScreen(): ReactNode {
   const confirm = useConfirm();
   const showToast = useToast();
   const { resumeHike } = useRecorderActions();
+  const remindOfLiveShare = useLiveShareReminder();
   const recorder = getRecorder(services);
   // A snapshot, because the store is emptied while this screen is still visible.
   const [{ lines, stats, initialDraft }] = useState(() => {
@@ -48,8 +50,17 @@ export function SaveActivityScreen(): ReactNode {
     onSuccess(activityId) {
       playSuccessHaptic();
       navigation.dispatch(StackActions.replace('Activity', { activityId }));
+      remindOfLiveShare();
     },
     onError: () => showToast({ message: SAVE_FAILURE_MESSAGE }),
+  });
+  const discard = useMutation({
+    mutationFn: () => recorder.discardRecording(),
+    onSuccess() {
+      navigation.goBack();
+      remindOfLiveShare();
+    },
+    onError: () => showToast({ message: 'Couldn’t discard this hike. Try again.' }),
   });
   const handleDraftChange = (newDraft: ActivityText): void => {
     setDraft(newDraft);
@@ -66,12 +77,7 @@ export function SaveActivityScreen(): ReactNode {
       cancelLabel: 'Keep it',
       isDestructive: true,
     });
-    if (isConfirmed)
-      await recorder
-        .discardRecording()
-        .then(navigation.goBack, () =>
-          showToast({ message: 'Couldn’t discard this hike. Try again.' }),
-        );
+    if (isConfirmed) discard.mutate();
   };
 
   if (!stats || lines.length === 0)
