@@ -25,4 +25,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  // A worker that has grown past 1 GB can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '400MB',
+};
