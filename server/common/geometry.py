@@ -4,7 +4,7 @@ import math
 
 import shapely
 from django.contrib.gis.geos import GEOSGeometry
-from pyproj import Transformer
+from pyproj import Geod, Transformer
 from shapely.geometry.base import BaseGeometry
 
 WGS84_SRID = 4326
@@ -14,6 +14,7 @@ WORLD_WIDTH_M = 40_075_016.686  # In EPSG:3857.
 METERS_PER_FOOT = 0.3048
 METERS_PER_MILE = 1609.344
 
+WGS84_ELLIPSOID = Geod(ellps="WGS84")
 TO_WEB_MERCATOR = Transformer.from_crs(WGS84_SRID, WEB_MERCATOR_SRID, always_xy=True)
 
 # West, south, east, north.

@@ -2,25 +2,13 @@
 
 import math
 from functools import cached_property
-from typing import NamedTuple
 
 import numpy as np
 import shapely
-from numpy.typing import NDArray
-from pyproj import Geod
 from shapely.geometry.base import BaseGeometry
 
-from common.geometry import expand_bounds
-
-WGS84_ELLIPSOID = Geod(ellps="WGS84")
-
-
-class Steps(NamedTuple):
-    """The straight pieces of a route, without the gaps between its lines."""
-
-    starts: NDArray[np.float64]
-    ends: NDArray[np.float64]
-    lengths_m: NDArray[np.float64]
+from common.geometry import WGS84_ELLIPSOID, expand_bounds
+from common.route_steps import Steps, split_into_steps
 
 
 class AreaLocator:
@@ -67,10 +55,4 @@ class AreaLocator:
 
     @cached_property
     def steps(self) -> Steps:
-        lines = [shapely.get_coordinates(line) for line in shapely.get_parts(self.geometry)]
-        starts = np.concatenate([line[:-1] for line in lines])
-        ends = np.concatenate([line[1:] for line in lines])
-        _, _, lengths_m = WGS84_ELLIPSOID.inv(*starts.T, *ends.T)
-        if self.length_m:
-            lengths_m *= self.length_m / lengths_m.sum()
-        return Steps(starts, ends, lengths_m)
+        return split_into_steps(self.geometry, self.length_m)

@@ -3,19 +3,16 @@
 from dataclasses import dataclass
 
 import numpy as np
-import shapely
-from pyproj import Geod
 from shapely.geometry.base import BaseGeometry
 
 from common.geometry import EARTH_RADIUS_M
+from common.route_steps import split_into_steps
 
 METERS_PER_DEGREE = np.radians(EARTH_RADIUS_M)
 # Parts of the route that are this close to equally near are all candidates.
 AMBIGUITY_M = 25
 # Candidates closer together than this along the route are one pass.
 PASS_SEPARATION_M = 800
-
-sphere = Geod(a=EARTH_RADIUS_M, b=EARTH_RADIUS_M)
 
 
 @dataclass(frozen=True)
@@ -30,12 +27,7 @@ def locate_on_route(
     route: BaseGeometry, lon: float, lat: float, length_m: float | None
 ) -> RoutePosition:
     """`length_m` is the true length of a simplified route, to which distances are scaled."""
-    lines = [shapely.get_coordinates(line) for line in shapely.get_parts(route)]
-    starts = np.concatenate([line[:-1] for line in lines])
-    ends = np.concatenate([line[1:] for line in lines])
-    lengths_m = np.concatenate([sphere.line_lengths(line[:, 0], line[:, 1]) for line in lines])
-    if length_m:
-        lengths_m *= length_m / lengths_m.sum()
+    starts, ends, lengths_m = split_into_steps(route, length_m)
 
     # Each segment in meters, on a plane whose origin is the position.
     scale = METERS_PER_DEGREE * np.array([np.cos(np.radians(lat)), 1])

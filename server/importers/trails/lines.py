@@ -7,18 +7,16 @@ from typing import TypeVar
 import numpy as np
 import shapely
 from numpy.typing import NDArray
-from pyproj import Geod
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 from shapely.geometry.base import BaseGeometry
 
-from common.geometry import EARTH_RADIUS_M
+from common.geometry import EARTH_RADIUS_M, WGS84_ELLIPSOID
 
 Member = TypeVar("Member")
 Floats = NDArray[np.float64]
 
-ELLIPSOID = Geod(ellps="WGS84")
 METERS_PER_DEGREE = EARTH_RADIUS_M * math.pi / 180
 # Two surveys of one trail stay within this distance of each other.
 OVERLAP_TOLERANCE_DEGREES = 35 / METERS_PER_DEGREE
@@ -31,7 +29,9 @@ def measure_route(geometry: BaseGeometry) -> tuple[Floats, Floats]:
     coordinates, part_indexes = shapely.get_coordinates(
         shapely.get_parts(geometry), return_index=True
     )
-    steps_m = np.asarray(ELLIPSOID.line_lengths(*coordinates.T)) * (np.diff(part_indexes) == 0)
+    steps_m = np.asarray(WGS84_ELLIPSOID.line_lengths(*coordinates.T)) * (
+        np.diff(part_indexes) == 0
+    )
     return coordinates, np.concatenate([[0], np.cumsum(steps_m)])
 
 
