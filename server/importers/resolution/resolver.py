@@ -7,7 +7,7 @@ from django.db import connection, transaction
 from django.utils import timezone
 from shapely import Point
 
-from common.geometry import convert_to_shapely
+from common.geometry import WGS84_ELLIPSOID, convert_to_shapely
 from importers.models import Correction, SourceRecord
 from importers.resolution.corrections import parse_correction
 from importers.resolution.curated_rules import apply_curated_rules
@@ -21,6 +21,8 @@ from search.indexing import index_places
 
 BATCH_SIZE = 1000
 CATALOGUE_LOCK_ID = 7_301_001
+# Two points this close can both lie within one large campground.
+MAX_AGREEING_DISTANCE_M = 2000
 
 
 def lock_catalogue() -> None:
@@ -94,12 +96,30 @@ def merge_records(records: list[SourceRecord], corrections: list[Correction]) ->
         park_code,
     )
     draft.sources["geometry"] = get_provenance(primary, "geometry")
+    if draft.kind == PlaceKind.CAMPGROUND:
+        note_location_conflict(draft, records)
     apply_corrections(draft, corrections)
     offer_records(draft, [row for row in records if row.source.priority < COMMUNITY_PRIORITY])
     apply_curated_rules(draft, is_fallback=False)
     offer_records(draft, [row for row in records if row.source.priority >= COMMUNITY_PRIORITY])
     apply_curated_rules(draft, is_fallback=True)
     return draft
+
+
+def note_location_conflict(draft: PlaceDraft, records: list[SourceRecord]) -> None:
+    """Either source can be the wrong one, so the page gives the other position too."""
+    position = draft.geometry.centroid
+    for record in records:
+        if record.geometry is None:
+            continue
+        lon, lat = record.geometry.centroid.coords
+        _, _, distance_m = WGS84_ELLIPSOID.inv(position.x, position.y, lon, lat)
+        if distance_m > MAX_AGREEING_DISTANCE_M:
+            draft.sources["geometry"] = draft.sources["geometry"]._replace(
+                method=f"{record.source_name} lists it somewhere else, at {lat:.5f}, {lon:.5f}."
+                " Check the agency’s directions before you go."
+            )
+            return
 
 
 def apply_corrections(draft: PlaceDraft, corrections: list[Correction]) -> None:

@@ -51,6 +51,16 @@ def test_each_fact_of_a_merged_place_names_its_own_source():
     }
 
 
+@pytest.mark.parametrize(("x_m", "is_conflict"), [(1500, False), (2500, True)])
+def test_location_names_a_source_that_puts_the_campground_elsewhere(x_m, is_conflict):
+    import_items([build_campground()])
+
+    import_items([build_campground(x_m=x_m)], key="portal", priority=30)
+
+    method = FactSource.objects.get(field="geometry").method
+    assert method.startswith("Portal lists it somewhere else") is is_conflict
+
+
 def test_duplicate_rows_of_one_source_are_merged():
     report = import_items([build_campground("1"), build_campground("2", x_m=50)])
 
