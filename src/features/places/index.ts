@@ -2,7 +2,7 @@ export { CompactPlaceCard } from './components/CompactPlaceCard';
 export { DifficultyMark } from './components/DifficultyMark';
 export { FACT_ROW_INSET, FactRow } from './components/FactRow';
 export { FilterBar } from './components/FilterBar';
-export { PlaceCard } from './components/PlaceCard';
+export { PlaceCard, PlaceCardSkeleton } from './components/PlaceCard';
 export { PlacePicture } from './components/PlacePicture';
 export { SourceCaption } from './components/SourceCaption';
 export { usePlace } from './hooks/usePlace';

@@ -49,7 +49,7 @@ export function BookmarkTile({ bookmark }: { bookmark: LocalRecord<'bookmark'> }
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 156 },
+  tile: { width: 168 },
   picture: { height: 148 },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   text: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },

@@ -4,7 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { SwitchRow, Text } from '@/shared/components';
 import { radius, spacing } from '@/shared/design';
-import { formatAge, joinDetails } from '@/shared/format';
+import { formatAge, joinDetails, preventLineBreaks } from '@/shared/format';
 import { useCurrentTime } from '@/shared/hooks';
 import { useUpdatePreferences } from '@/shared/preferences/useUpdatePreferences';
 
@@ -39,7 +39,11 @@ function describeLayer({ name, state, feed }: HazardLayer, nowMs: number): strin
     needsConnection: 'Needs Wi-Fi or cellular',
     loading: 'Loading…',
     unavailable: joinDetails('Couldn’t check', updateText),
-    current: joinDetails(feed?.sourceName, updateText, name === 'radar' && 'Lower 48 only'),
+    current: joinDetails(
+      feed?.sourceName,
+      updateText,
+      name === 'radar' && preventLineBreaks('Lower 48 only'),
+    ),
   }[state];
 }
 

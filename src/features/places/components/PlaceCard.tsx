@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Text, Touchable } from '@/shared/components';
+import { Card, Skeleton, Text, Touchable } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { joinDetails } from '@/shared/format';
 
@@ -9,6 +9,8 @@ import { formatArea } from '../services/placeText.service';
 import type { PlaceSummary } from '../types';
 import { KeyFacts } from './KeyFacts';
 import { PlacePicture } from './PlacePicture';
+
+const PICTURE_HEIGHT = 160;
 
 interface PlaceCardProps {
   place: PlaceSummary;
@@ -62,9 +64,24 @@ export function PlaceCard({
   );
 }
 
+/** The shape of a `PlaceCard` that is loading. */
+export function PlaceCardSkeleton(): ReactNode {
+  return (
+    <Card hasPadding={false}>
+      <Skeleton height={PICTURE_HEIGHT} borderRadius={0} />
+      <View style={styles.skeletonText}>
+        <Skeleton width="50%" height={16} />
+        <Skeleton width="65%" height={12} />
+        <Skeleton width="80%" height={12} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  picture: { height: 160 },
+  picture: { height: PICTURE_HEIGHT },
   text: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  skeletonText: { gap: spacing.sm, padding: spacing.lg },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,13 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   KIND_DISPLAY,
+  PlaceCardSkeleton,
   type PlaceKind,
   type PlaceSummary,
   usePlaceCount,
   usePlaceFilters,
   usePlaceSearch,
 } from '@/features/places';
-import { Button, ErrorState, Skeleton, Text, TextLink } from '@/shared/components';
+import { Button, ErrorState, Text, TextLink } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatCount } from '@/shared/format';
 
@@ -19,8 +20,6 @@ import { LocalResultsNotice } from './LocalResultsNotice';
 import { NoResults } from './NoResults';
 import { ResultCard } from './ResultCard';
 import type { SearchOrigin } from '../hooks/useSearchOrigin';
-
-const CARD_HEIGHT = 248;
 
 interface ResultListProps {
   kind: PlaceKind;
@@ -52,7 +51,7 @@ export function ResultList({ kind, queryText, origin, onKindChange }: ResultList
         {search.isError ? (
           <ErrorState title="Couldn’t search" error={search.error} onRetry={search.refetch} />
         ) : (
-          [0, 1, 2].map((index) => <Skeleton key={index} height={CARD_HEIGHT} />)
+          [0, 1, 2].map((index) => <PlaceCardSkeleton key={index} />)
         )}
       </ScrollView>
     );
@@ -85,7 +84,7 @@ export function ResultList({ kind, queryText, origin, onKindChange }: ResultList
       onPress={search.fetchNextPage}
     />
   ) : (
-    search.hasNextPage && <Skeleton height={CARD_HEIGHT} />
+    search.hasNextPage && <PlaceCardSkeleton />
   );
   const handleEndReached = (): void => {
     if (search.hasNextPage && !search.isFetching) void search.fetchNextPage();
