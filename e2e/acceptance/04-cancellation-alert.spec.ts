@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
-import { expect, test } from '../support/accountFixtures';
+import { expect, test } from '../support/fixtures';
 
 const CAMPGROUND_NAME = 'Larkspur Meadow Campground';
 

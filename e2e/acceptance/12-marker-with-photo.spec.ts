@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { ChangePage } from '@/shared/sync/types';
 
-import { expect, test } from '../support/accountFixtures';
+import { expect, test } from '../support/fixtures';
 
 function countPhonePhotoFiles(page: Page): Promise<number> {
   return page.evaluate(

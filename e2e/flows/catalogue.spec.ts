@@ -42,3 +42,12 @@ test("a long trail's timeline is filtered by category", async ({ app, page }) =>
   await expect(app.getText('Frost Lake Patrol Cabin')).toBeVisible();
   await expect(app.getText(/^Next water in/)).toHaveCount(0);
 });
+
+test('a range thumb dragged past the other stops one step short of it', async ({ app }) => {
+  await app.getButton('Filters').click();
+
+  await app.dragSlider('Maximum length', -132);
+  await app.dragSlider('Minimum length', 300);
+
+  await expect(app.getText('14–15 mi')).toBeVisible();
+});

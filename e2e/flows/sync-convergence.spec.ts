@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import type { Mutation } from '@/shared/sync/types';
 
-import { expect, test } from '../support/accountFixtures';
+import { expect, test } from '../support/fixtures';
 import { HeadlessPhone, type NetworkFault } from '../support/HeadlessPhone';
 
 const SEED = Number(process.env.SYNC_SEED ?? 1);

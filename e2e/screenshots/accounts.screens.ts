@@ -1,5 +1,5 @@
 import { createEmailAddress } from '../support/AccountDriver';
-import { expect, test } from '../support/accountFixtures';
+import { expect, test } from '../support/fixtures';
 import { SHOWCASE } from '../support/showcase';
 
 const REVIEWS = [
@@ -33,9 +33,7 @@ test('signed out and sign-in', async ({ app, account, page, saveScreenshot }) =>
   await expect(page.getByRole('dialog')).toBeHidden();
   await saveScreenshot('my-maps-empty');
   await page.goto('about:blank');
-  await page.setContent(
-    `${(await account.listEmails(/code$/))[0]?.html}<script>previewMaps = []</script>`,
-  );
+  await page.setContent((await account.listEmails(/code$/))[0]!.html);
   await saveScreenshot('email-sign-in');
 });
 

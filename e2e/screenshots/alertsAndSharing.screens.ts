@@ -1,8 +1,5 @@
-import { expect, test } from '../support/accountFixtures';
+import { expect, test } from '../support/fixtures';
 import { SHOWCASE } from '../support/showcase';
-
-// saveScreenshot reads this on emails and web pages too.
-test.beforeEach(({ page }) => page.addInitScript(() => (window.previewMaps = new Set())));
 
 test('cancellation alerts', async ({
   app,

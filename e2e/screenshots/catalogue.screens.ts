@@ -28,7 +28,7 @@ test('dispersed site', async ({ app, stack, saveScreenshot }) => {
   await saveScreenshot('campground-dispersed');
 });
 
-test('park', async ({ app, page, stack, saveScreenshot }) => {
+test('park', async ({ app, stack, saveScreenshot }) => {
   await app.openPlace(SHOWCASE[stack.dataset].park, 'Parks');
   await saveScreenshot('park');
   await app.scrollToHeading('Campgrounds nearby');

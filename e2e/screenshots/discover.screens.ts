@@ -17,6 +17,7 @@ test('map', async ({ app, map, page, stack, saveScreenshot }) => {
   await app.getButton('Show 2D map').click();
 
   await app.getButton('Filters').click();
+  await app.dragSlider('Maximum length', -120);
   await page.getByRole('checkbox', { name: 'Easy' }).click();
   await page.getByRole('checkbox', { name: 'Moderate' }).click();
   await app.getButton(/^Show \d+ trails/).waitFor();
@@ -66,7 +67,7 @@ test('search and trail', async ({ app, map, page, stack, saveScreenshot }) => {
 test('search while loading and after a failure', async ({ app, page, saveScreenshot }) => {
   await page.route('**/api/v1/**', () => undefined);
   await app.launch('/search');
-  await saveScreenshot('search-loading');
+  await saveScreenshot('search-loading', { isLoadingState: true });
   await page.route('**/api/v1/**', (route) => route.abort());
   await app.launch('/search');
   await app.getText('Couldn’t search').waitFor();

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/accountFixtures';
+import { expect, test } from '../support/fixtures';
 import { HikeDriver } from '../support/HikeDriver';
 import { SHOWCASE } from '../support/showcase';
 
@@ -20,6 +20,10 @@ test('a long-trail section planned around water and sent to a watch', async ({
   await app.getButton('Use this section').click();
   await app.getText(/water sources listed/).waitFor();
   await saveScreenshot('section');
+  await app.getButton('Expand map').click();
+  await app.getButton('Show 3D map').waitFor();
+  await saveScreenshot('section-map');
+  await app.getButton('Back').click();
 
   await app.getButton('Send route').click();
   await app.getButton('Send course').click();

@@ -47,6 +47,15 @@ export class AppDriver {
     });
   }
 
+  async dragSlider(name: string, offsetPx: number): Promise<void> {
+    const thumb = this.page.getByRole('slider', { name });
+    await thumb.hover();
+    const { x, y, width, height } = (await thumb.boundingBox())!;
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2 + offsetPx, y + height / 2, { steps: 5 });
+    await this.page.mouse.up();
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }

@@ -9,14 +9,19 @@ export class MapDriver {
   /** Resolves once every mounted map has loaded its tiles and stopped moving. */
   async waitUntilIdle(): Promise<void> {
     await this.page.waitForFunction(
-      () => [...window.previewMaps].every((map) => map.loaded() && !map.isMoving()),
+      // An email or a page of the server has no `previewMaps`.
+      () => [...(window.previewMaps ?? [])].every((map) => map.loaded() && !map.isMoving()),
       null,
       { polling: 200, timeout: 120_000 },
     );
   }
 
-  async getCamera(): Promise<{ lon: number; lat: number; zoom: number; pitch: number }> {
+  private async waitUntilMounted(): Promise<void> {
     await this.page.waitForFunction(() => window.previewMaps.size > 0);
+  }
+
+  async getCamera(): Promise<{ lon: number; lat: number; zoom: number; pitch: number }> {
+    await this.waitUntilMounted();
     return this.page.evaluate(() => {
       const map = [...window.previewMaps].at(-1)!;
       return {
@@ -29,6 +34,7 @@ export class MapDriver {
   }
 
   async jumpTo(center: LonLat, zoom: number): Promise<void> {
+    await this.waitUntilMounted();
     await this.page.evaluate((camera) => void [...window.previewMaps].at(-1)!.jumpTo(camera), {
       center,
       zoom,

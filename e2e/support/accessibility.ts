@@ -8,8 +8,6 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
     .options({ resultTypes: ['violations'] })
     // A phone scrolls by touch and has no document title.
     .disableRules(['scrollable-region-focusable', 'document-title'])
-    // The range slider's thumbs set accessibilityValue, which phones read and the browser drops.
-    .exclude('[role="slider"]:is([aria-label="min"], [aria-label="max"])')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -7,7 +7,7 @@ import { ROOT_DIRECTORY } from '../../dev/stack/stack.config';
 
 const EXPORT_DIRECTORY = `${ROOT_DIRECTORY}/.local/phone-export/www.bundle`;
 
-export interface BridgeCall {
+interface BridgeCall {
   actionId: string;
   args: unknown[];
   result?: string;

@@ -3,8 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { listSeriousViolations } from './accessibility';
+import { AccountDriver } from './AccountDriver';
 import { AppDriver } from './AppDriver';
 import { applyFontScale } from './fontScale';
+import { isViewportLoaded } from './loadingState';
 import { MapDriver } from './MapDriver';
 import type { StackOptions } from './stack';
 import { configureStack, ROOT_DIRECTORY } from '../../dev/stack/stack.config';
@@ -16,9 +18,10 @@ export interface TestOptions extends StackOptions {
 
 interface Fixtures {
   app: AppDriver;
+  account: AccountDriver;
   map: MapDriver;
-  /** Writes screenshots/PROJECT/NAME.png once maps and pictures have loaded. */
-  saveScreenshot: (name: string) => Promise<void>;
+  /** Writes screenshots/PROJECT/NAME.png once the page has loaded, unless `isLoadingState`. */
+  saveScreenshot: (name: string, options?: { isLoadingState: boolean }) => Promise<void>;
   /** Runs `manage.py` against the stack's database and returns its output. */
   runManagementCommand: (...commandArguments: string[]) => string;
   /** Replaces the upstream stub's state for `host` until the test ends. */
@@ -39,18 +42,11 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
     await provide(new AppDriver(page));
     expect(pageErrors).toEqual([]);
   },
+  account: ({ app, request, stack }, provide) => provide(new AccountDriver(app, request, stack)),
   map: ({ page }, provide) => provide(new MapDriver(page)),
   saveScreenshot: ({ page, map, fontScale, hasAccessibilityScan }, provide, { project }) =>
-    provide(async (name) => {
-      // Images outside the viewport load lazily.
-      await page.waitForFunction(() =>
-        [...document.images].every((image) => {
-          const { top, bottom, left, right } = image.getBoundingClientRect();
-          return (
-            image.complete || bottom <= 0 || right <= 0 || top > innerHeight || left > innerWidth
-          );
-        }),
-      );
+    provide(async (name, options) => {
+      if (!options?.isLoadingState) await page.waitForFunction(isViewportLoaded);
       await map.waitUntilIdle();
       if (fontScale !== 1) await page.evaluate(applyFontScale, fontScale);
       // The first capture forces the frames in which layout and image callbacks run.
