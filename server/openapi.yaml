@@ -3225,6 +3225,12 @@ components:
                   items:
                     type: number
           nullable: true
+        routeLengthM:
+          type: number
+          format: double
+          maximum: 100000000.0
+          minimum: 0
+          nullable: true
         expectedReturn:
           type: string
           format: date-time
@@ -3322,6 +3328,12 @@ components:
                   type: array
                   items:
                     type: number
+          nullable: true
+        routeLengthM:
+          type: number
+          format: double
+          maximum: 100000000.0
+          minimum: 0
           nullable: true
         expectedReturn:
           type: string
@@ -3604,6 +3616,12 @@ components:
                   type: array
                   items:
                     type: number
+          nullable: true
+        routeLengthM:
+          type: number
+          format: double
+          maximum: 100000000.0
+          minimum: 0
           nullable: true
         expectedReturn:
           type: string

@@ -22,6 +22,6 @@ def split_into_steps(route: BaseGeometry, length_m: float | None) -> Steps:
     starts = np.concatenate([line[:-1] for line in lines])
     ends = np.concatenate([line[1:] for line in lines])
     _, _, lengths_m = WGS84_ELLIPSOID.inv(*starts.T, *ends.T)
-    if length_m:
+    if length_m and lengths_m.any():
         lengths_m *= length_m / lengths_m.sum()
     return Steps(starts, ends, lengths_m)

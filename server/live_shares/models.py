@@ -54,6 +54,9 @@ class LiveShare(SyncedModel):
     planned_route = models.GeometryField(
         null=True, spatial_index=False, help_text="When empty, the route is that of `place`."
     )
+    route_length_m = models.FloatField(
+        null=True, help_text="The length of `planned_route` before the phone simplified it."
+    )
     expected_return = models.DateTimeField()
     stopped_at = models.DateTimeField(null=True)
     messenger_kind = models.CharField(choices=MessengerKind.choices, null=True)

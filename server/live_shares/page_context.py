@@ -38,7 +38,7 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
     emergency = find_emergency(check_ins)
     place = share.place or Place()
     route = get_route(share)
-    length_m = None if share.planned_route else get_true_length_m(place)
+    length_m = share.route_length_m if share.planned_route else get_true_length_m(place)
     context: dict[str, Any] = {
         "share": share,
         "hiker_name": share.user.get_display_name() or "Your hiker",

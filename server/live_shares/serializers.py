@@ -34,6 +34,9 @@ class LiveShareSerializer(serializers.ModelSerializer[LiveShare]):
     url = serializers.CharField(source="get_url", read_only=True)
     placeId = serializers.SlugField(source="place_id", max_length=80, allow_null=True)
     plannedRoute = RouteField(source="planned_route", allow_null=True)
+    routeLengthM = FiniteFloatField(
+        source="route_length_m", min_value=0, max_value=1e8, allow_null=True, required=False
+    )
     expectedReturn = serializers.DateTimeField(source="expected_return")
     messengerKind = serializers.ChoiceField(
         MessengerKind.choices, source="messenger_kind", allow_null=True
@@ -57,6 +60,7 @@ class LiveShareSerializer(serializers.ModelSerializer[LiveShare]):
             "title",
             "placeId",
             "plannedRoute",
+            "routeLengthM",
             "expectedReturn",
             "messengerKind",
             "messengerFeedId",

@@ -109,6 +109,15 @@ def test_locates_position_on_route(start_share, check_in, client, position, expe
     assert expected_text in client.get(page_path).text
 
 
+def test_scales_miles_of_planned_route_to_true_length(start_share, check_in, client):
+    route = {"type": "MultiLineString", "coordinates": [[[-119.55, 37.73], [-119.55, 37.74]]]}
+    page_path = start_share(plannedRoute=route, routeLengthM=2 * METERS_PER_MILE)
+
+    check_in()
+
+    assert "at mile 1.0 of 2.0" in client.get(page_path).text
+
+
 def test_scales_miles_of_long_trail_to_true_length(start_share, check_in, client):
     TrailFactory(place__id="crest", place__kind="longtrail", length_m=2 * METERS_PER_MILE)
     page_path = start_share(placeId="crest")

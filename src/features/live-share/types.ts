@@ -10,5 +10,6 @@ export interface SharedRoute {
   placeId: string | null;
   /** Empty for the whole route of the place. */
   lines: LonLat[][];
+  lengthM: number | null;
   estMinutes: number | null;
 }

@@ -41,8 +41,14 @@ function RoutePicker({ onChoose }: RoutePickerProps): ReactNode {
     .filter((place, index, places) => places.findIndex(({ id }) => id === place.id) === index)
     .slice(0, MAX_RESULT_COUNT);
 
-  const handleChoose = ({ id, name, kind, estMinutes }: PlaceSummary): void =>
-    onChoose({ name, placeId: id, lines: [], estMinutes: kind === 'trail' ? estMinutes : null });
+  const handleChoose = ({ id, name, kind, lengthM, estMinutes }: PlaceSummary): void =>
+    onChoose({
+      name,
+      placeId: id,
+      lines: [],
+      lengthM,
+      estMinutes: kind === 'trail' ? estMinutes : null,
+    });
 
   return (
     <>

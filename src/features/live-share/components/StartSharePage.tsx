@@ -73,6 +73,7 @@ export function StartSharePage({ previousShare, onStart }: StartSharePageProps):
         title: [...(route?.name ?? 'My hike')].slice(0, MAX_TITLE_LENGTH).join(''),
         placeId: route?.placeId ?? null,
         plannedRoute: buildRouteGeometry(route),
+        routeLengthM: route?.lengthM ?? null,
         expectedReturn: returnTime.toISOString(),
         messengerKind,
         messengerFeedId: messengerKind && feedId.trim(),

@@ -7,7 +7,7 @@ import {
   suggestReturnTime,
 } from './sharePlan.service';
 
-const ROUTE = { name: 'Ridge', placeId: null, lines: [], estMinutes: 130 };
+const ROUTE = { name: 'Ridge', placeId: null, lines: [], lengthM: null, estMinutes: 130 };
 const NOW = new Date(2027, 5, 18, 8);
 
 it('suggests the walking time plus an hour, rounded up', () => {

@@ -60,7 +60,7 @@ export function convertToSharedRoute({
   gainM,
 }: PlannedRoute): SharedRoute {
   const estMinutes = gainM === null ? null : computeStandardMinutes({ distanceM: lengthM, gainM });
-  return { name, placeId: trailId, lines, estMinutes };
+  return { name, placeId: trailId, lines, lengthM, estMinutes };
 }
 
 /** Resolves to null if `reference` names something that has no route. */
