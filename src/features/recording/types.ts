@@ -17,6 +17,8 @@ export interface Recording {
   interruptedAtMs: number | null;
   /** Fix time minus phone time. */
   clockOffsetMs: number;
+  /** How far the phone's clock has been set back. Intervals and fixes are ahead of it by this. */
+  clockRollbackMs: number;
 }
 
 /** A location fix that passed validation. */

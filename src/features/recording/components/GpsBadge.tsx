@@ -4,6 +4,7 @@ import { Badge } from '@/shared/components';
 import { useCurrentTime } from '@/shared/hooks';
 import { useUserLocation } from '@/shared/location/userLocationStore';
 
+import { useLastFix } from '../hooks/useLastFix';
 import { isRecording, MAX_ACCURACY_M } from '../services/recordingRules.service';
 import { useRecordingState } from '../store/recordingStore';
 
@@ -27,8 +28,8 @@ export function IdleGpsBadge(): ReactNode {
 /** Paused, the GPS quality or, only while the GPS is good, the hiker's state on the route. */
 export function RecordingBadge(): ReactNode {
   const nowMs = useCurrentTime(2000);
-  const { recording, track, guidance } = useRecordingState((state) => state);
-  const fix = track.recentFixes.at(-1);
+  const { recording, guidance } = useRecordingState((state) => state);
+  const fix = useLastFix();
   const accuracyM = fix && nowMs - fix.timestampMs < MAX_FIX_AGE_MS ? fix.accuracyM : Infinity;
 
   if (!isRecording(recording)) return <Badge label="Paused" icon="pause-circle" tone="secondary" />;

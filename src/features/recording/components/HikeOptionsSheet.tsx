@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow, Sheet, useConfirm, useToast } from '@/shared/components';
 import { spacing } from '@/shared/design';
-import { formatClockTime, joinDetails } from '@/shared/format';
-import { convertTrackToRoute } from '@/shared/track';
+import { formatClockTime, formatPosition, joinDetails } from '@/shared/format';
+import { convertTrackToRoute, getPosition } from '@/shared/track';
 import { useUnits } from '@/shared/units';
 
+import { useLastFix } from '../hooks/useLastFix';
 import { useRecorderActions } from '../hooks/useRecorderActions';
 import { listSegments } from '../services/trackFilter.service';
 import { useRecordingState } from '../store/recordingStore';
@@ -23,8 +24,8 @@ export function HikeOptionsSheet({ onClose }: { onClose: () => void }): ReactNod
   const { followRoute } = useRecorderActions();
   const { formatDistance, formatHeight } = useUnits();
   const { route, track } = useRecordingState((state) => state);
-  const fix = track.recentFixes.at(-1);
-  const coordinates = `${fix?.lat.toFixed(5)}, ${fix?.lon.toFixed(5)}`;
+  const fix = useLastFix();
+  const coordinates = fix ? formatPosition(getPosition(fix)) : '';
 
   const confirmLeavingRoute = async (confirmLabel: string): Promise<boolean> => {
     onClose();

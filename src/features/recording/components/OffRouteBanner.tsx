@@ -11,6 +11,7 @@ import { useCurrentTime } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 import { useUnits } from '@/shared/units';
 
+import { useLastFix } from '../hooks/useLastFix';
 import { computeBearingToRoute, describeDeviation } from '../services/deviation.service';
 import type { RouteDeviation } from '../services/guidance.service';
 import { getRecorder } from '../services/recorder.service';
@@ -35,8 +36,7 @@ export function OffRouteBanner({
   const nowMs = useCurrentTime();
   const { unitSystem } = useUnits();
   const isMuted = useRecordingState(({ guidance }) => guidance.isMuted);
-  const fixTimeMs =
-    useRecordingState(({ track }) => track.recentFixes.at(-1)?.timestampMs) ?? nowMs;
+  const fixTimeMs = useLastFix()?.timestampMs ?? nowMs;
   useEffect(() => AccessibilityInfo.announceForAccessibility('Off route'), []);
 
   return (

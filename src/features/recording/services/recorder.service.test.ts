@@ -361,3 +361,36 @@ describe.each([
     expect(await readFixPage(services.database, 0)).toMatchObject(expectedFixes);
   });
 });
+
+describe.each([
+  ['the phone', -HOUR_MS],
+  ['satellite', 0],
+])("with the phone's clock set back an hour, and fixes timed by %s", (_name, fixShiftMs) => {
+  async function walkAfterRollback(path: string) {
+    const services = await startRecording(ROUTE);
+    await deliverFixes(services, FIXES);
+    for (const fix of walkPath(path)) {
+      setTime(fix.timestampMs - HOUR_MS);
+      await getRecorder(services).addFixes([{ ...fix, timestampMs: fix.timestampMs + fixShiftMs }]);
+    }
+    return services;
+  }
+
+  it('continues the stored track', async () => {
+    const services = await relaunchApp(await walkAfterRollback('0,240 0,480'));
+
+    expect(getState(services).track.stats.distanceM).toBeCloseTo(470, -1.5);
+  });
+
+  it('keeps the timer running', async () => {
+    const services = await walkAfterRollback('0,240 0,480');
+
+    expect(computeElapsedS(getState(services).recording!, Date.now())).toBeCloseTo(400, -1);
+  });
+
+  it('still alerts off route', async () => {
+    const services = await walkAfterRollback('0,240 80,240');
+
+    expect(services.routeAlerts.showAlert).toHaveBeenCalledTimes(1);
+  });
+});

@@ -25,9 +25,11 @@ import {
 } from './recording.repository';
 import {
   closeInterval,
+  convertToRecordingTime,
   createRecording,
   isRecording,
   MAX_FIX_GAP_MS,
+  measureClockRollbackMs,
   openInterval,
   postponeInterruption,
   validateFix,
@@ -56,7 +58,7 @@ class Recorder {
   restoreRecording(): Promise<void> {
     return this.runOperation(async () => {
       const { backgroundLocation } = this.services;
-      this.checkForInterruption((await backgroundLocation.isRunning()) ? Date.now() : Infinity);
+      this.checkForInterruption((await backgroundLocation.isRunning()) ? this.nowMs : Infinity);
       if (!isRecording(this.state.recording)) await backgroundLocation.stopUpdates();
     });
   }
@@ -84,7 +86,7 @@ class Recorder {
 
   pauseRecording(): Promise<void> {
     return this.updateRecording(async (recording) => {
-      const endMs = Math.max(Date.now(), this.fixLog.getLastTimestampMs());
+      const endMs = Math.max(this.nowMs, this.fixLog.getLastTimestampMs());
       this.applyChanges({
         recording: { ...closeInterval(recording, endMs), interruptedAtMs: null },
       });
@@ -97,7 +99,7 @@ class Recorder {
     return this.updateRecording(async (recording) => {
       await this.services.backgroundLocation.startUpdates();
       this.applyChanges({
-        recording: { ...openInterval(recording, Date.now()), interruptedAtMs: null },
+        recording: { ...openInterval(recording, this.nowMs), interruptedAtMs: null },
       });
     });
   }
@@ -136,7 +138,7 @@ class Recorder {
   addFixes(deliveredBatch: LocationFix[]): Promise<void> {
     const deliveredAtMs = Date.now();
     return this.runOperation(async () => {
-      const batch = this.convertToPhoneTime(deliveredBatch, deliveredAtMs);
+      const batch = this.convertTimestamps(deliveredBatch, deliveredAtMs);
       this.adjustIntervals(batch);
       this.recordFixes(batch);
       if (!isRecording(this.state.recording)) await this.services.backgroundLocation.stopUpdates();
@@ -175,6 +177,10 @@ class Recorder {
     return getRecordingStore(this.services).getState();
   }
 
+  private get nowMs(): number {
+    return convertToRecordingTime(this.state.recording, Date.now());
+  }
+
   private setState(changes: Partial<RecordingState>): void {
     getRecordingStore(this.services).setState(changes);
   }
@@ -187,6 +193,7 @@ class Recorder {
   private runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       if (!this.isLoaded) await this.loadRecording();
+      this.compensateClockRollback();
       try {
         return await operation();
       } finally {
@@ -220,7 +227,23 @@ class Recorder {
     this.isLoaded = true;
   }
 
-  private convertToPhoneTime(batch: LocationFix[], deliveredAtMs: number): LocationFix[] {
+  /** Keeps new fixes after the stored ones when the phone's clock is set back. */
+  private compensateClockRollback(): void {
+    const { recording } = this.state;
+    if (!recording) return;
+    const rollbackMs = measureClockRollbackMs(
+      recording,
+      this.fixLog.getLastTimestampMs(),
+      Date.now(),
+    );
+    if (rollbackMs > 0)
+      this.applyChanges({
+        recording: { ...recording, clockRollbackMs: recording.clockRollbackMs + rollbackMs },
+      });
+  }
+
+  /** Returns `batch` with its timestamps in the recording's time. */
+  private convertTimestamps(batch: LocationFix[], deliveredAtMs: number): LocationFix[] {
     const { recording } = this.state;
     if (!recording) return batch;
     const clockOffsetMs = this.clockOffsetDetector.detectOffsetMs(
@@ -230,14 +253,17 @@ class Recorder {
     );
     if (clockOffsetMs !== recording.clockOffsetMs)
       this.applyChanges({ recording: { ...recording, clockOffsetMs } });
-    return batch.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - clockOffsetMs }));
+    return batch.map((fix) => ({
+      ...fix,
+      timestampMs: convertToRecordingTime(recording, fix.timestampMs - clockOffsetMs),
+    }));
   }
 
   /** Makes the intervals cover `batch` where an interruption would otherwise exclude it. */
   private adjustIntervals(batch: LocationFix[]): void {
     const restartMs = batch
       .filter(({ timestampMs }) => timestampMs > this.fixLog.getLastTimestampMs())
-      .reduce((minMs, { timestampMs }) => Math.min(minMs, timestampMs), Date.now());
+      .reduce((minMs, { timestampMs }) => Math.min(minMs, timestampMs), this.nowMs);
     const interruptedRecording = this.checkForInterruption(restartMs);
     // When the system restarts the task by itself, recording continues after the gap.
     if (interruptedRecording)
@@ -249,7 +275,7 @@ class Recorder {
   private recordFixes(batch: LocationFix[]): void {
     const { recording, route, guidance } = this.state;
     if (!recording) return;
-    const fixes = batch.flatMap((fix) => validateFix(fix, recording, Date.now()) ?? []);
+    const fixes = batch.flatMap((fix) => validateFix(fix, recording, this.nowMs) ?? []);
     this.writeBuffer.addFixes(fixes);
     const positions = this.fixLog.addFixes(fixes).map(getPosition);
     this.setState({ track: this.fixLog.track });

@@ -29,7 +29,24 @@ export function createRecording(route: PlannedRoute | null, nowMs: number): Reco
     followTrailId: route?.trailId ?? null,
     interruptedAtMs: null,
     clockOffsetMs: 0,
+    clockRollbackMs: 0,
   };
+}
+
+export function convertToRecordingTime(recording: Recording | null, phoneTimeMs: number): number {
+  return phoneTimeMs + (recording?.clockRollbackMs ?? 0);
+}
+
+/** Returns how far the phone's clock has fallen behind the recording's last event, or 0. */
+export function measureClockRollbackMs(
+  recording: Recording,
+  lastFixMs: number,
+  phoneTimeMs: number,
+): number {
+  const interval = recording.intervals.at(-1);
+  const lastEventMs = Math.max(interval?.endMs ?? interval?.startMs ?? 0, lastFixMs);
+  const rollbackMs = lastEventMs - convertToRecordingTime(recording, phoneTimeMs);
+  return rollbackMs > MAX_CLOCK_SKEW_MS ? rollbackMs : 0;
 }
 
 export function isRecording(recording: Recording | null): boolean {
@@ -61,8 +78,9 @@ export function postponeInterruption(recording: Recording, batch: LocationFix[])
 }
 
 /** Returns the time on the timer, which excludes pauses. */
-export function computeElapsedS({ intervals }: Recording, nowMs: number): number {
-  return intervals.reduce(
+export function computeElapsedS(recording: Recording, phoneTimeMs: number): number {
+  const nowMs = convertToRecordingTime(recording, phoneTimeMs);
+  return recording.intervals.reduce(
     (totalS, { startMs, endMs }) => totalS + Math.max((endMs ?? nowMs) - startMs, 0) / 1000,
     0,
   );
