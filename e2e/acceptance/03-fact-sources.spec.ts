@@ -8,6 +8,6 @@ test('each fact of a trail shows its source and date', async ({ app, page }) => 
   await app.openPlace('Larkspur Lake');
 
   await expect(page.getByTestId('fact')).toHaveText(
-    Array(FACT_COUNT).fill(/Demo data · Checked\s(today|\w{3}\s\d)/),
+    Array(FACT_COUNT).fill(/Demo data · Checked (today|\w{3}\s\d)/),
   );
 });

@@ -73,7 +73,7 @@ function PlaceMap({ place, isInitially3D }: { place: Place; isInitially3D: boole
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
-          {joinDetails(place.name, section?.label)}
+          {joinDetails(section?.label, place.name)}
         </Text>
         {is3D && place.trail && (
           <Button

@@ -84,7 +84,7 @@ function WaypointTimeline({
   };
 
   return (
-    <Screen title={joinDetails(place.name, section?.label)} isScrollable={false}>
+    <Screen title={joinDetails(section?.label, place.name)} isScrollable={false}>
       <View style={styles.map}>
         <MapCanvas
           ref={mapRef}

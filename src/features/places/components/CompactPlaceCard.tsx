@@ -49,7 +49,12 @@ export function CompactPlaceCard({
             {place.name}
           </Text>
           {subtitle !== '' && (
-            <Text variant="detail" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="detail"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+            >
               {subtitle}
             </Text>
           )}

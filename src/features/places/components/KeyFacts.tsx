@@ -16,7 +16,7 @@ export function KeyFacts({ place }: { place: PlaceSummary }): ReactNode {
   return (
     <View style={styles.row}>
       {place.difficulty && <DifficultyMark difficulty={place.difficulty} />}
-      <Text variant="detail">
+      <Text variant="detail" maxFontSizeMultiplier={1.5}>
         {/* A line may break only after a separator. */}
         {facts.replace(/([^·]) /g, '$1\u00a0')}
       </Text>

@@ -65,7 +65,7 @@ export function findFactSource(
 export function formatSource({ sourceName, checkedAt }: FactSource): string {
   return joinDetails(
     sourceName,
-    checkedAt && preventLineBreaks(`Checked ${formatRecentDay(checkedAt)}`),
+    checkedAt && `Checked ${preventLineBreaks(formatRecentDay(checkedAt))}`,
   );
 }
 

@@ -12,6 +12,10 @@ import type { RouteMarker } from '../../hooks/useRouteMarker';
 
 export const HERO_HEIGHT = 280;
 export const SUMMARY_OVERLAP = spacing.xxl;
+const TITLE_BOTTOM = SUMMARY_OVERLAP + spacing.lg;
+const SCRIM_HEIGHT_ABOVE_TITLE = 40;
+const TOP_SCRIM_FRACTION = 0.22;
+const SCRIM_FADE_FRACTION = 0.3;
 
 interface PlaceHeroProps {
   place: Place;
@@ -41,6 +45,9 @@ function projectMarker(
 /** The picture and title at the top of a place's page. */
 export function PlaceHero({ place, subtitle, height, marker }: PlaceHeroProps): ReactNode {
   const [size, handleLayout] = useLayoutSize();
+  const [titleSize, handleTitleLayout] = useLayoutSize();
+  const scrimHeight = TITLE_BOTTOM + (titleSize?.height ?? spacing.huge) + SCRIM_HEIGHT_ABOVE_TITLE;
+  const scrimStart = Math.max(1 - scrimHeight / (size?.height ?? height), TOP_SCRIM_FRACTION);
   const markerPosition = marker && size && projectMarker(place, marker, size);
   return (
     <View onLayout={handleLayout} style={[styles.hero, { minHeight: height }]}>
@@ -61,23 +68,26 @@ export function PlaceHero({ place, subtitle, height, marker }: PlaceHeroProps): 
             fixedColors.pictureScrimClear,
             fixedColors.pictureScrim,
           ]}
-          locations={[0, 0.22, 0.54, 0.9]}
+          locations={[0, TOP_SCRIM_FRACTION, scrimStart, scrimStart + SCRIM_FADE_FRACTION]}
           style={StyleSheet.absoluteFill}
         />
       </PlacePicture>
-      <Text
-        role="heading"
-        variant={place.name.length > 24 ? 'headline' : 'display'}
-        maxFontSizeMultiplier={1.3}
-        style={styles.text}
-      >
-        {place.name}
-      </Text>
-      {subtitle !== '' && (
-        <Text variant="label" maxFontSizeMultiplier={1.4} style={styles.text}>
-          {subtitle}
+      <View onLayout={handleTitleLayout}>
+        {' '}
+        <Text
+          role="heading"
+          variant={place.name.length > 24 ? 'headline' : 'display'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.text}
+        >
+          {place.name}
         </Text>
-      )}
+        {subtitle !== '' && (
+          <Text variant="label" maxFontSizeMultiplier={1.4} style={styles.text}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -87,7 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.xl,
     paddingTop: 140,
-    paddingBottom: SUMMARY_OVERLAP + spacing.lg,
+    paddingBottom: TITLE_BOTTOM,
   },
   text: { color: fixedColors.white },
   credit: {

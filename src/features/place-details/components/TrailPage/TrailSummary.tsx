@@ -40,7 +40,9 @@ function Trait({ icon, label }: { icon: IconName; label: string }): ReactNode {
   return (
     <View style={styles.trait}>
       <Icon name={icon} size={16} color="textSecondary" />
-      <Text variant="detail">{label}</Text>
+      <Text variant="detail" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
     </View>
   );
 }
