@@ -19,12 +19,12 @@ NEARBY_CAMP_COUNT = 5
 NEARBY_CAMP_RADIUS_M = 40_000
 # The style, glyphs, sprites and overview, compressed.
 SHARED_RESOURCE_BYTES = 700_000
-# The page and pictures of a typical place.
+# The page and pictures of a typical place, as the phone stores them.
 PLACE_BYTES_BY_KIND: dict[str, int] = {
-    PlaceKind.TRAIL: 60_000,
-    PlaceKind.CAMPGROUND: 70_000,
-    PlaceKind.PARK: 50_000,
-    PlaceKind.LONG_TRAIL: 400_000,
+    PlaceKind.TRAIL: 38_000,
+    PlaceKind.CAMPGROUND: 65_000,
+    PlaceKind.PARK: 45_000,
+    PlaceKind.LONG_TRAIL: 80_000,
 }
 
 

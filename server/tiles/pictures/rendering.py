@@ -22,6 +22,7 @@ from tiles.pictures.relief import render_relief
 ROUTE_COLOR = "#5BE06A"
 ROUTE_CASING_COLOR = "#0F3D1E"
 SUPERSAMPLING_FACTOR = 3
+WEBP_QUALITY = 70
 VIEW_WIDTH_M_BY_KIND: dict[str, float] = {PlaceKind.CAMPGROUND: 7000, PlaceKind.PARK: 14000}
 
 
@@ -56,7 +57,7 @@ def render_area_picture(
 def encode_picture(picture: Image.Image | None) -> bytes:
     output = io.BytesIO()
     if picture is not None:
-        picture.save(output, "WEBP", quality=80, method=2)
+        picture.save(output, "WEBP", quality=WEBP_QUALITY, method=2)
     return output.getvalue()
 
 

@@ -1,6 +1,8 @@
 import type { Schemas } from '@/shared/api';
 import type { SqlExecutor } from '@/shared/database';
 
+import { parsePage, serializePage } from './storedPage.service';
+
 /** What the phone stores for a place. Pictures are base64 WebP. */
 export interface PlaceDocuments {
   page: Schemas['Place'];
@@ -19,7 +21,9 @@ export async function readPlaceDocument<Name extends keyof PlaceDocuments>(
     'SELECT content FROM place_documents WHERE place_id = ? AND name = ?',
     [placeId, name],
   );
-  return row ? JSON.parse(row.content) : null;
+  if (!row) return null;
+  const parseContent = name === 'page' ? parsePage : JSON.parse;
+  return parseContent(row.content);
 }
 
 /** Returns the number of characters written. */
@@ -30,7 +34,8 @@ export async function writePlaceDocuments(
 ): Promise<number> {
   let characterCount = 0;
   for (const [name, value] of Object.entries(documents)) {
-    const content = JSON.stringify(value);
+    const content =
+      name === 'page' ? serializePage(value as Schemas['Place']) : JSON.stringify(value);
     await executor.execute('REPLACE INTO place_documents VALUES (?, ?, ?)', [
       placeId,
       name,
