@@ -1,5 +1,6 @@
 const UNTRANSPILED_PACKAGES = [
   '@gorhom',
+  '@miblanchard/react-native-slider',
   '@shopify/flash-list',
   '@exodus/bytes',
   'flatbush',

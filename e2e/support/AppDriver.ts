@@ -49,7 +49,9 @@ export class AppDriver {
 
   async dragSlider(name: string, offsetPx: number): Promise<void> {
     const thumb = this.page.getByRole('slider', { name });
-    await thumb.hover();
+    // The slider's touch area covers its thumbs.
+    await thumb.scrollIntoViewIfNeeded();
+    await thumb.hover({ force: true });
     const { x, y, width, height } = (await thumb.boundingBox())!;
     await this.page.mouse.down();
     await this.page.mouse.move(x + width / 2 + offsetPx, y + height / 2, { steps: 5 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 interface HorizontalDragDetectorProps {
-  onTouchStart?: (x: number) => void;
   /** Called for a tap, and for each move of a horizontal drag. */
   onDrag: (x: number) => void;
   children: ReactNode;
@@ -10,7 +9,6 @@ interface HorizontalDragDetectorProps {
 
 /** Reports the finger's `x` in its child view. A vertical drag is left to the scroll view. */
 export function HorizontalDragDetector({
-  onTouchStart,
   onDrag,
   children,
 }: HorizontalDragDetectorProps): ReactNode {
@@ -19,7 +17,6 @@ export function HorizontalDragDetector({
       .runOnJS(true)
       .activeOffsetX([-4, 4])
       .failOffsetY([-12, 12])
-      .onBegin(({ x }) => onTouchStart?.(x))
       .onUpdate(({ x }) => onDrag(x)),
     Gesture.Tap()
       .runOnJS(true)

@@ -1,15 +1,18 @@
-import { type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
+import { Slider } from '@miblanchard/react-native-slider';
+import type { ReactNode } from 'react';
 
-import { createThemedStyles, fixedColors, MIN_TOUCH_SIZE, radius, shadows } from '../design';
+import {
+  createThemedStyles,
+  fixedColors,
+  MIN_TOUCH_SIZE,
+  radius,
+  shadows,
+  spacing,
+  useColors,
+} from '../design';
 import { AdjustableView } from './AdjustableView';
-import { HorizontalDragDetector } from './HorizontalDragDetector';
-import { useLayoutSize } from '../hooks/useLayoutSize';
 
 const THUMB_SIZE = 28;
-const THUMB_LABELS = { min: 'Minimum', max: 'Maximum' };
-
-type Thumb = keyof typeof THUMB_LABELS;
 
 interface RangeSliderProps {
   /** Follows "Minimum" and "Maximum" in the names that screen readers give the thumbs. */
@@ -32,61 +35,51 @@ export function RangeSlider({
   onChange,
 }: RangeSliderProps): ReactNode {
   const styles = useStyles();
-  const [size, handleLayout] = useLayoutSize();
-  const draggedThumbRef = useRef<Thumb>('min');
+  const colors = useColors();
 
-  const convertToValue = (x: number): number =>
-    size ? (limit * (x - THUMB_SIZE / 2)) / (size.width - THUMB_SIZE) : 0;
-  const moveThumb = (thumb: Thumb, value: number): void => {
-    const snappedValue = Math.round(value / step) * step;
-    const newMin = thumb === 'min' ? Math.max(Math.min(snappedValue, max - step), 0) : min;
-    const newMax = thumb === 'max' ? Math.min(Math.max(snappedValue, min + step), limit) : max;
-    if (newMin !== min || newMax !== max) onChange([newMin, newMax]);
+  const changeRange = ([newMin = min, newMax = max]: number[]): void => {
+    if (newMin >= 0 && newMin < newMax && newMax <= limit) onChange([newMin, newMax]);
   };
-  const selectNearestThumb = (x: number): void => {
-    draggedThumbRef.current = convertToValue(x) < (min + max) / 2 ? 'min' : 'max';
+  const renderThumb = (thumbIndex: number): ReactNode => {
+    const isMin = thumbIndex === 0;
+    const value = isMin ? min : max;
+    return (
+      <AdjustableView
+        label={`${isMin ? 'Minimum' : 'Maximum'} ${quantityName}`}
+        fraction={value / limit}
+        valueText={describeValue(value)}
+        onStep={(direction) =>
+          changeRange(isMin ? [min + direction * step, max] : [min, max + direction * step])
+        }
+        style={styles.thumb}
+      />
+    );
   };
-  const renderThumb = (thumb: Thumb, value: number): ReactNode => (
-    <AdjustableView
-      label={`${THUMB_LABELS[thumb]} ${quantityName}`}
-      fraction={value / limit}
-      valueText={describeValue(value)}
-      onStep={(direction) => moveThumb(thumb, value + direction * step)}
-      style={styles.thumb}
-    />
-  );
 
   return (
-    <HorizontalDragDetector
-      onTouchStart={selectNearestThumb}
-      onDrag={(x) => moveThumb(draggedThumbRef.current, convertToValue(x))}
-    >
-      <View onLayout={handleLayout} style={styles.slider}>
-        <View style={[styles.track, { flex: min }]} />
-        {renderThumb('min', min)}
-        <View style={[styles.track, styles.selectedTrack, { flex: max - min }]} />
-        {renderThumb('max', max)}
-        <View style={[styles.track, { flex: limit - max }]} />
-      </View>
-    </HorizontalDragDetector>
+    <Slider
+      value={[min, max]}
+      maximumValue={limit}
+      step={step}
+      onValueChange={changeRange}
+      renderThumbComponent={renderThumb}
+      // A clickable track would take the touches that scroll the sheet.
+      trackClickable={false}
+      thumbTouchSize={{ width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE }}
+      minimumTrackTintColor={colors.secondary}
+      maximumTrackTintColor={colors.hairline}
+      containerStyle={styles.slider}
+      trackStyle={styles.track}
+    />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  slider: {
-    height: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: THUMB_SIZE / 2,
-  },
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.hairline },
-  selectedTrack: { backgroundColor: colors.secondary },
-  // The negative margin leaves the row's whole width to the tracks.
+  slider: { height: THUMB_SIZE, marginVertical: spacing.sm },
+  track: { height: 6, borderRadius: radius.pill },
   thumb: {
-    zIndex: 1,
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    marginHorizontal: -THUMB_SIZE / 2,
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: colors.secondary,
