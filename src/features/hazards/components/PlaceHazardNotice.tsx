@@ -10,6 +10,7 @@ import { useUnits } from '@/shared/units';
 import { FEED_DISPLAY, HAZARD_DISPLAY } from '../hazards.config';
 import { usePlaceHazards } from '../hooks/usePlaceHazards';
 import {
+  describeClosureCoverage,
   describeFeed,
   describeFinding,
   describeUncheckedFeeds,
@@ -51,7 +52,7 @@ function HazardLine({
   const [finding, ...otherFindings] = listActiveFindings(report, nowMs);
   const uncheckedText = describeUncheckedFeeds(report, nowMs);
 
-  if (finding) {
+  if (report && finding) {
     const { icon, tone } = HAZARD_DISPLAY[finding.hazard.kind];
     const message = joinDetails(
       formatFeedSource(findFeed(report, finding), nowMs),
@@ -62,7 +63,7 @@ function HazardLine({
       <Notice
         icon={icon}
         tone={tone}
-        title={describeFinding(finding, units)}
+        title={describeFinding(finding, report, units)}
         maxTitleLineCount={3}
         message={message}
         onPress={onPress}
@@ -79,8 +80,7 @@ function HazardLine({
         onPress={onPress}
       />
     );
-  const hasClosureFeed = report?.feeds.some(({ name }) => name === 'park_notices');
-  const caution = hasClosureFeed ? 'Conditions can change fast.' : 'Ask the agency about closures.';
+  const caution = (report && describeClosureCoverage(report)) ?? 'Conditions can change fast.';
   const oldestCheckMs = Math.min(
     ...(report?.feeds ?? []).map(({ checkedAt }) => Date.parse(checkedAt ?? '')),
   );
@@ -109,7 +109,7 @@ function ReportSheet({
         <HazardDetails
           key={index}
           hazard={finding.hazard}
-          headline={describeFinding(finding, units)}
+          headline={describeFinding(finding, report, units)}
           feed={findFeed(report, finding)}
         />
       ))}
@@ -126,7 +126,8 @@ function ReportSheet({
         </View>
         <Text variant="detail" color="textSecondary">
           Fires are listed within {units.unitSystem === 'metric' ? '16 km' : '10 miles'}. A new fire
-          may not be mapped yet, and the agencies remain the authority.
+          may not be mapped yet, and the agencies remain the authority.{' '}
+          {describeClosureCoverage(report)}
         </Text>
       </Section>
     </Sheet>

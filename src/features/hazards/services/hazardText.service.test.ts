@@ -2,6 +2,7 @@ import { formatShortDistance, type Units } from '@/shared/units';
 
 import type { FeedStatus, Hazard } from '../types';
 import {
+  describeClosureCoverage,
   describeFeed,
   describeFinding,
   describeHazardExtent,
@@ -41,9 +42,37 @@ it.each([
 ])(
   'describes a fire at distance %i and route distance %s',
   (distanceM, routeDistanceM, expected) => {
-    expect(describeFinding({ hazard, distanceM, routeDistanceM }, units)).toBe(expected);
+    expect(describeFinding({ hazard, distanceM, routeDistanceM }, {}, units)).toBe(expected);
   },
 );
+
+it.each([
+  [[], 'Park-wide: Road closed'],
+  [['Granite Park'], 'Granite Park: Road closed'],
+])('with crossedParkNames %j, words a park notice as "%s"', (crossedParkNames, expected) => {
+  const finding = {
+    hazard: { ...hazard, kind: 'park_notice' as const, title: 'Road closed' },
+    distanceM: null,
+    routeDistanceM: null,
+    parkName: 'Granite Park',
+  };
+
+  expect(describeFinding(finding, { crossedParkNames }, units)).toBe(expected);
+});
+
+it.each([
+  ['wildfire', [], 'Ask the agency about closures.'],
+  ['park_notices', [], null],
+  [
+    'park_notices',
+    ['Granite Park', 'Pine Park'],
+    'Closures are checked only in Granite Park and Pine Park. Ask the agencies about the rest.',
+  ],
+] as const)('describes closure coverage with feed %s and parks %j', (name, parkNames, expected) => {
+  const report = { findings: [], feeds: [{ ...feed, name }], crossedParkNames: [...parkNames] };
+
+  expect(describeClosureCoverage(report)).toBe(expected);
+});
 
 it('shows unknown containment as not listed', () => {
   expect(describeHazardExtent(hazard, NOON_MS)).toBe('620 acres · Containment not listed');

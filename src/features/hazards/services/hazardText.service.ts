@@ -17,10 +17,12 @@ export function listActiveFindings(report: HazardReport | undefined, nowMs: numb
 
 /** "Crosses the Ridge Fire perimeter at mile 4.2" */
 export function describeFinding(
-  { hazard, distanceM, routeDistanceM }: Finding,
+  { hazard, distanceM, routeDistanceM, parkName }: Finding,
+  { crossedParkNames = [] }: Pick<HazardReport, 'crossedParkNames'>,
   { unitSystem, formatShortDistance }: Units,
 ): string {
-  if (hazard.kind === 'park_notice') return `Park-wide: ${hazard.title}`;
+  if (hazard.kind === 'park_notice')
+    return `${crossedParkNames.length > 0 ? parkName : 'Park-wide'}: ${hazard.title}`;
   if (hazard.kind === 'weather') return hazard.title;
   if (routeDistanceM !== null) {
     const marker = (routeDistanceM / DISTANCE_UNITS[unitSystem].meters).toFixed(1);
@@ -69,7 +71,22 @@ export function describeUncheckedFeeds(
   const titles = report.feeds
     .filter((feed) => !isFeedCurrent(feed, nowMs))
     .map(({ name }) => FEED_DISPLAY[name].title.toLowerCase());
-  const lastTitle = titles.pop();
-  if (!lastTitle) return null;
-  return `Couldn’t check ${titles.length > 0 ? `${titles.join(', ')} or ${lastTitle}` : lastTitle}`;
+  return titles.length > 0 ? `Couldn’t check ${joinNames(titles, 'or')}` : null;
+}
+
+/** Says where closures were not checked; null if a feed covers the whole place. */
+export function describeClosureCoverage({
+  feeds,
+  crossedParkNames = [],
+}: HazardReport): string | null {
+  if (crossedParkNames.length > 0)
+    return `Closures are checked only in ${joinNames(crossedParkNames, 'and')}. Ask the agencies about the rest.`;
+  return feeds.some(({ name }) => name === 'park_notices')
+    ? null
+    : 'Ask the agency about closures.';
+}
+
+/** "a, b or c" */
+function joinNames(names: string[], conjunction: 'and' | 'or'): string {
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(` ${conjunction} `);
 }
