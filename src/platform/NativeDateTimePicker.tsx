@@ -16,10 +16,12 @@ export function NativeDateTimePicker({
   const colorScheme = useColorScheme();
   const colors = useColors();
   const onValueChange = (_event: unknown, value: Date): void => onChange(value);
+  const valueText = props.mode === 'date' ? formatDay(props.value) : formatClockTime(props.value);
   if (Platform.OS === 'android')
     return (
       <Button
-        label={props.mode === 'date' ? formatDay(props.value) : formatClockTime(props.value)}
+        label={valueText}
+        accessibilityLabel={`${label}, ${valueText}`}
         emphasis="tonal"
         isCompact
         onPress={() => DateTimePickerAndroid.open({ ...props, onValueChange })}

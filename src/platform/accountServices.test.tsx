@@ -60,7 +60,7 @@ it('reports the date chosen in the system picker', () => {
       <services.DateTimePicker label="Arrive" mode="date" value={new Date()} onChange={onChange} />
     </ServicesContext>,
   );
-  if (Platform.OS === 'android') fireEvent.press(screen.getByRole('button'));
+  if (Platform.OS === 'android') fireEvent.press(screen.getByRole('button', { name: /^Arrive, / }));
 
   const picker = (
     Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker

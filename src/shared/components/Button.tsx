@@ -22,6 +22,8 @@ const COLORS_BY_EMPHASIS: Record<
 
 export interface ButtonProps {
   label: string;
+  /** What screen readers say, where `label` alone is not enough. */
+  accessibilityLabel?: string;
   onPress: () => void;
   emphasis?: Emphasis;
   icon?: IconName;
@@ -34,6 +36,7 @@ export interface ButtonProps {
 /** A pill button. Unlike Paper's, its label wraps at large text sizes. */
 export function Button({
   label,
+  accessibilityLabel,
   onPress,
   emphasis = 'filled',
   icon,
@@ -48,6 +51,7 @@ export function Button({
     <Touchable
       onPress={onPress}
       disabled={isDisabled || isLoading}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       style={[
         styles.button,
