@@ -3,11 +3,10 @@ import {
   type FollowedRoute,
   prepareRoute,
 } from '@/features/recording/services/followedRoute.service';
-import { interpolateElevation } from '@/shared/components';
 import type { LonLat } from '@/shared/geo/coordinates';
 import { createPositionLookup, measureDistanceM } from '@/shared/geo/measurement';
 import type { LocationFix, Services } from '@/shared/services';
-import { convertTrackToRoute, getPosition } from '@/shared/track';
+import { interpolateElevation, convertTrackToRoute, getPosition } from '@/shared/track';
 import { offsetPosition } from '@test/walkFactories';
 
 import { deviceStore } from './deviceStore';

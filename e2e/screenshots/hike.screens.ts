@@ -2,9 +2,8 @@ import type { APIRequestContext } from '@playwright/test';
 import { zipSync } from 'fflate';
 
 import type { Place } from '@/features/places';
-import { interpolateElevation } from '@/shared/components/ElevationProfile/profileGeometry';
 import { getRouteLines } from '@/shared/geo/measurement';
-import { writeGpx } from '@/shared/track';
+import { interpolateElevation, writeGpx } from '@/shared/track';
 import {
   buildFitFile,
   buildGpxFile,

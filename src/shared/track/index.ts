@@ -1,4 +1,5 @@
 export * from './elevationGain';
+export * from './elevationProfile';
 export * from './gpxWriter';
 export * from './plannedRoute';
 export * from './trackStats';

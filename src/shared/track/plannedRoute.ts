@@ -1,7 +1,7 @@
 import { computeCumulativeGainsM } from './elevationGain';
+import { interpolateElevation } from './elevationProfile';
 import { computeTrackStats, getPosition } from './trackStats';
 import type { PlannedRoute, RouteSection, TrackSegment } from './types';
-import { interpolateElevation } from '../components/ElevationProfile/profileGeometry';
 import type { LonLat } from '../geo/coordinates';
 import { createPositionLookup, measureDistanceM } from '../geo/measurement';
 

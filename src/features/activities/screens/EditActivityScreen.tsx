@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Screen, useToast } from '@/shared/components';
-import { useLeaveConfirmation } from '@/shared/hooks/useLeaveConfirmation';
+import { useLeaveConfirmation } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 
 import { ActivityLoader } from '../components/ActivityLoader';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, ProgressBar, Screen, Text } from '@/shared/components';
-import { useLeaveConfirmation } from '@/shared/hooks/useLeaveConfirmation';
+import { useLeaveConfirmation } from '@/shared/hooks';
 
 import { ImportSummary } from '../components/ImportSummary';
 import { useImport } from '../hooks/useImport';

@@ -16,7 +16,7 @@ import {
   useToast,
 } from '@/shared/components';
 import { createThemedStyles, radius, spacing } from '@/shared/design';
-import { useLeaveConfirmation } from '@/shared/hooks/useLeaveConfirmation';
+import { useLeaveConfirmation } from '@/shared/hooks';
 import { type GpsDeviceKind, useServices } from '@/shared/services';
 import { formatWholeNumber } from '@/shared/units';
 

@@ -1,6 +1,6 @@
-import { interpolateElevation } from '@/shared/components/ElevationProfile/profileGeometry';
 import { measureDistanceM } from '@/shared/geo/measurement';
 import type { GpxFile } from '@/shared/services';
+import { interpolateElevation } from '@/shared/track';
 import { buildFileStem, measureLines, type PlannedRoute, writeGpx } from '@/shared/track';
 
 import { selectVertices } from './simplification.service';

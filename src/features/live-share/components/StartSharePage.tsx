@@ -17,8 +17,7 @@ import {
   TextField,
 } from '@/shared/components';
 import { spacing } from '@/shared/design';
-import { useCurrentTime } from '@/shared/hooks';
-import { useLeaveConfirmation } from '@/shared/hooks/useLeaveConfirmation';
+import { useCurrentTime, useLeaveConfirmation } from '@/shared/hooks';
 import { useServices } from '@/shared/services';
 import { type RecordData, saveMutations } from '@/shared/sync';
 

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import type { Place } from '@/features/places';
-import { interpolateElevation } from '@/shared/components';
 import type { LonLat } from '@/shared/geo/coordinates';
 import { createPositionLookup, getRouteLines } from '@/shared/geo/measurement';
+import { interpolateElevation } from '@/shared/track';
 
 export interface RouteMarker {
   distanceM: number;

@@ -1,4 +1,4 @@
-import { interpolateElevation } from '@/shared/components/ElevationProfile/profileGeometry';
+import { interpolateElevation } from '@/shared/track';
 import { computeCumulativeGainsM, type PlannedRoute } from '@/shared/track';
 
 import { buildRouteIndex, type RouteIndex } from './routeIndex.service';

@@ -9,12 +9,8 @@ import { AdjustableView } from '../AdjustableView';
 import { HorizontalDragDetector } from '../HorizontalDragDetector';
 import { Text } from '../Text';
 import { PLOT_INSETS, ProfileChart } from './ProfileChart';
-import {
-  computeGrade,
-  computeGradeSpanM,
-  GRADE_CLASSES,
-  interpolateElevation,
-} from './profileGeometry';
+import { computeGrade, computeGradeSpanM, GRADE_CLASSES } from './profileGeometry';
+import { interpolateElevation } from '../../track';
 
 const ACCESSIBILITY_STEP_FRACTION = 0.1;
 // A mean over a longer span hides steep stretches, so the legend says that it is one.

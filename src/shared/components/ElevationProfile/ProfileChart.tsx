@@ -1,9 +1,10 @@
 import { Fragment, type ReactNode, useMemo } from 'react';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 
-import { buildGradeBands, computeTicks, interpolateElevation } from './profileGeometry';
+import { buildGradeBands, computeTicks } from './profileGeometry';
 import { fixedColors, fontFamilies, useColors } from '../../design';
 import type { Size } from '../../hooks/useLayoutSize';
+import { interpolateElevation } from '../../track';
 import { DISTANCE_UNITS, formatWholeNumber, HEIGHT_UNITS, useUnits } from '../../units';
 
 export const PLOT_INSETS = { left: 44, right: 8, top: 10, bottom: 22 };

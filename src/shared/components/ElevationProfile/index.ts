@@ -1,2 +1,1 @@
 export * from './ElevationProfile';
-export { interpolateElevation } from './profileGeometry';

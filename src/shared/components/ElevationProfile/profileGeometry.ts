@@ -1,4 +1,5 @@
 import type { ColorName } from '../../design';
+import { interpolateElevation } from '../../track';
 
 export const GRADE_CLASSES: { label: string; maxGrade: number; color: ColorName }[] = [
   { label: 'Under 10%', maxGrade: 0.1, color: 'gradeGentle' },
@@ -12,14 +13,6 @@ const MAX_POINTS_PER_BAND = 6;
 interface GradeBand {
   color: ColorName;
   points: { fraction: number; elevationM: number }[];
-}
-
-/** Returns the elevation at `fraction` of the way along evenly spaced `elevationsM`. */
-export function interpolateElevation(elevationsM: number[], fraction: number): number {
-  const position = Math.min(Math.max(fraction, 0), 1) * (elevationsM.length - 1);
-  const lowerM = elevationsM[Math.floor(position)] ?? 0;
-  const upperM = elevationsM[Math.ceil(position)] ?? 0;
-  return lowerM + (upperM - lowerM) * (position % 1);
 }
 
 function countBands(elevationsM: number[]): number {
