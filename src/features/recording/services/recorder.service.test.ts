@@ -394,3 +394,14 @@ describe.each([
     expect(services.routeAlerts.showAlert).toHaveBeenCalledTimes(1);
   });
 });
+
+it("returns to the phone's time once a reset clock is corrected", async () => {
+  const services = await startRecording();
+  await deliverFixes(services, FIXES.slice(0, 100));
+  setTime(0);
+  const relaunchedServices = await relaunchApp(services);
+
+  await deliverFixes(relaunchedServices, FIXES.slice(100));
+
+  expect((await readFixPage(services.database, 0)).at(-1)?.timestampMs).toBe(Date.now());
+});

@@ -25,11 +25,11 @@ import {
 } from './recording.repository';
 import {
   closeInterval,
+  computeClockRollbackMs,
   convertToRecordingTime,
   createRecording,
   isRecording,
   MAX_FIX_GAP_MS,
-  measureClockRollbackMs,
   openInterval,
   postponeInterruption,
   validateFix,
@@ -231,15 +231,13 @@ class Recorder {
   private compensateClockRollback(): void {
     const { recording } = this.state;
     if (!recording) return;
-    const rollbackMs = measureClockRollbackMs(
+    const clockRollbackMs = computeClockRollbackMs(
       recording,
       this.fixLog.getLastTimestampMs(),
       Date.now(),
     );
-    if (rollbackMs > 0)
-      this.applyChanges({
-        recording: { ...recording, clockRollbackMs: recording.clockRollbackMs + rollbackMs },
-      });
+    if (clockRollbackMs !== recording.clockRollbackMs)
+      this.applyChanges({ recording: { ...recording, clockRollbackMs } });
   }
 
   /** Returns `batch` with its timestamps in the recording's time. */

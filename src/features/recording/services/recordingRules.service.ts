@@ -37,16 +37,17 @@ export function convertToRecordingTime(recording: Recording | null, phoneTimeMs:
   return phoneTimeMs + (recording?.clockRollbackMs ?? 0);
 }
 
-/** Returns how far the phone's clock has fallen behind the recording's last event, or 0. */
-export function measureClockRollbackMs(
+/** Returns the `clockRollbackMs` that keeps the present after the recording's last event. */
+export function computeClockRollbackMs(
   recording: Recording,
   lastFixMs: number,
   phoneTimeMs: number,
 ): number {
   const interval = recording.intervals.at(-1);
   const lastEventMs = Math.max(interval?.endMs ?? interval?.startMs ?? 0, lastFixMs);
-  const rollbackMs = lastEventMs - convertToRecordingTime(recording, phoneTimeMs);
-  return rollbackMs > MAX_CLOCK_SKEW_MS ? rollbackMs : 0;
+  const lagMs = lastEventMs - phoneTimeMs;
+  if (lagMs <= 0) return 0;
+  return lagMs > recording.clockRollbackMs + MAX_CLOCK_SKEW_MS ? lagMs : recording.clockRollbackMs;
 }
 
 export function isRecording(recording: Recording | null): boolean {
