@@ -2,10 +2,8 @@
 
 from typing import Any
 
-from django.contrib.gis.db.models import GeometryField
-from django.contrib.gis.db.models.functions import AsGeoJSON, Envelope, GeomOutputGeoFunc, IsEmpty
+from django.contrib.gis.db.models.functions import AsGeoJSON, GeomOutputGeoFunc, IsEmpty
 from django.contrib.gis.geos import Polygon
-from django.db.models.functions import Coalesce
 
 from common.geometry import WGS84_SRID, Bounds
 from common.serializers import COORDINATE_DECIMAL_COUNT
@@ -19,20 +17,16 @@ class ClipByBox2D(GeomOutputGeoFunc):
     geom_param_pos = (0, 1)
 
 
-class Simplify(GeomOutputGeoFunc):
-    """NULL if the whole geometry is smaller than the tolerance."""
+class SimplifyPreserveTopology(GeomOutputGeoFunc):
+    """Unlike ST_Simplify, keeps a polygon that is smaller than the tolerance."""
 
 
 def list_hazard_areas(feed_name: FeedName, bounds: Bounds, zoom: int) -> list[Any]:
-    """Return rows of `id`, `kind`, `title` and `geojson`. An area under a pixel becomes its box."""
+    """Return rows of `id`, `kind`, `title` and `geojson`."""
     box = Polygon.from_bbox(bounds)
     box.srid = WGS84_SRID
     clipped = ClipByBox2D("coarse_geometry" if zoom <= MAX_COARSE_ZOOM else "geometry", box)
-    outline = Coalesce(
-        Simplify(clipped, DEGREES_PER_PIXEL_AT_ZOOM_0 / 2**zoom),
-        Envelope(clipped),
-        output_field=GeometryField(),
-    )
+    outline = SimplifyPreserveTopology(clipped, DEGREES_PER_PIXEL_AT_ZOOM_0 / 2**zoom)
     hazards = Hazard.objects.filter_active().filter(feed_name=feed_name, geometry__bboverlaps=box)
     geojson = AsGeoJSON(outline, precision=COORDINATE_DECIMAL_COUNT)
     return list(hazards.exclude(IsEmpty(clipped)).values("id", "kind", "title", geojson=geojson))

@@ -21,6 +21,21 @@ def test_overlay_keeps_fire_smaller_than_pixel(client):
     assert len(fetch_fire_areas(client)) == 1
 
 
+def test_overlay_does_not_join_spot_fires(client):
+    store_hazard("wildfire")
+    spots = MultiPolygon(
+        [
+            Polygon.from_bbox((lon, lat, lon + 0.002, lat + 0.002))
+            for lon, lat in [(-110, 43), (-109.94, 43.06)]
+        ]
+    )
+    Hazard.objects.update(geometry=spots, coarse_geometry=spots)
+
+    (area,) = fetch_fire_areas(client)
+
+    assert shapely.geometry.shape(area["geometry"]).area == pytest.approx(spots.area)
+
+
 def test_overlay_clips_area_to_box(client):
     store_hazard("wildfire", (-110, 43, -100, 50))
 
