@@ -111,7 +111,23 @@ def store_poll_result(
     )
     # Track points stay on the server: there are many, and the app does not show them.
     synced_ids = [item.record_id for item in check_ins if item.kind != CheckInKind.TRACK_POINT]
+    synced_ids += revise_sos_ends(share, messages_by_record_id)
     log_changes(share.user_id, CheckIn.record_kind, synced_ids)
+
+
+def revise_sos_ends(share: LiveShare, messages_by_record_id: dict[str, FeedMessage]) -> list[str]:
+    """An SOS that uploads late changes which later message ends it. Return the revised ids."""
+    messages = messages_by_record_id.values()
+    sos_times = [message.sent_at for message in messages if message.kind == CheckInKind.SOS]
+    if not sos_times:
+        return []
+    revised_ids = []
+    for check_in in share.check_ins.filter(created_at__gt=min(sos_times)):
+        message = messages_by_record_id.get(check_in.record_id)
+        if message and message.kind != check_in.kind:
+            CheckIn.objects.filter(id=check_in.id).update(kind=message.kind)
+            revised_ids.append(check_in.record_id)
+    return revised_ids
 
 
 def derive_record_id(share: LiveShare, message: FeedMessage) -> str:

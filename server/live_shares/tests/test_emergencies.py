@@ -72,6 +72,17 @@ def test_sos_stays_active(poll_feed, placemarks_by_device):
     assert list_headings(page) == [SOS_HEADING]
 
 
+def test_late_sos_of_other_device_reopens_emergency(poll_feed, time_machine):
+    first_device = [SOS, build_placemark(minute=20)]
+    poll_feed("inreach", build_inreach_feed(first_device))
+    time_machine.shift(timedelta(hours=1))
+
+    late_sos = build_placemark(minute=10, is_in_emergency=True)
+    page = poll_feed("inreach", build_inreach_feed(first_device, [late_sos]))
+
+    assert list_headings(page) == [SOS_HEADING]
+
+
 def test_phone_check_in_does_not_end_sos(poll_feed, check_in, client, time_machine):
     poll_feed("inreach", build_inreach_feed([SOS]))
     time_machine.shift(timedelta(hours=1))
