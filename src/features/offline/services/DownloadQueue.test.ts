@@ -135,6 +135,20 @@ it('retries a stalled download by itself', async () => {
   expect(getRegion().status).toBe('ready');
 });
 
+it('retries a stalled download after a restart', async () => {
+  const { services, addRegion, holdPacks } = await launchQueue();
+  holdPacks();
+  await addRegion();
+  await advancePolls(MAX_STALLED_POLL_COUNT);
+  jest.clearAllTimers();
+  services.offlinePacks.statusAfterStart.isComplete = true;
+
+  const { getRegion } = await launchQueue(services);
+  await advancePolls();
+
+  expect(getRegion().status).toBe('ready');
+});
+
 it('does not retry a download that the server refused', async () => {
   const { services, addRegion } = await launchQueue();
   services.api.onGet('/offline/places/').reply(400);

@@ -7,7 +7,13 @@ import { scopeToServices, type Services } from '@/shared/services';
 
 import type { OfflineRegion, RegionRequest, RegionStatus, StepProgress } from '../types';
 import { DownloadError } from './DownloadError';
-import { deleteRegionData, expireRegionPlaces, listRegions, saveRegion } from './region.repository';
+import {
+  deleteRegionData,
+  expireRegionPlaces,
+  listRegions,
+  markRegionQueued,
+  saveRegion,
+} from './region.repository';
 import {
   describeDownloadFailure,
   downloadRegion,
@@ -171,17 +177,19 @@ class DownloadQueue {
         failureMessage,
         sizeBytes: Math.max(sizeBytes, region.sizeBytes),
       });
-      if (!signal.aborted && isTransientFailure(error)) this.scheduleRetry(region.id);
+      if (!signal.aborted && isTransientFailure(error)) await this.scheduleRetry(region.id);
     }
     this.activeDownload = null;
     void this.schedule();
   }
 
-  private scheduleRetry(regionId: string): void {
+  private async scheduleRetry(regionId: string): Promise<void> {
     this.retryTimers.set(
       regionId,
       setTimeout(() => void this.resumeRegion(regionId), RETRY_DELAY_MS),
     );
+    // The timer does not outlive the app, so the next launch must find the region pending.
+    await markRegionQueued(this.services.database, regionId).catch(() => undefined);
   }
 
   private async changeRegion(regionId: string, changes: Partial<OfflineRegion>): Promise<void> {

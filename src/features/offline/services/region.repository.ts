@@ -46,6 +46,10 @@ export async function saveRegion(executor: SqlExecutor, region: OfflineRegion): 
   );
 }
 
+export async function markRegionQueued(executor: SqlExecutor, regionId: string): Promise<void> {
+  await executor.execute("UPDATE offline_regions SET status = 'queued' WHERE id = ?", [regionId]);
+}
+
 /** Deletes the region with the places and tiles that nothing else needs. */
 export function deleteRegionData(database: Database, regionId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
