@@ -1,6 +1,5 @@
 const UNTRANSPILED_PACKAGES = [
   '@gorhom',
-  '@miblanchard/react-native-slider',
   '@shopify/flash-list',
   '@exodus/bytes',
   'flatbush',

@@ -46,8 +46,17 @@ test("a long trail's timeline is filtered by category", async ({ app, page }) =>
 test('a range thumb dragged past the other stops one step short of it', async ({ app }) => {
   await app.getButton('Filters').click();
 
-  await app.dragSlider('Maximum length', -132);
-  await app.dragSlider('Minimum length', 300);
+  await app.dragSlider('length', 'max', -132);
+  await app.dragSlider('length', 'min', 300);
 
   await expect(app.getText('14–15 mi')).toBeVisible();
+});
+
+test('the maximum thumb can be dragged away from the minimum', async ({ app }) => {
+  await app.getButton('Filters').click();
+  await app.dragSlider('length', 'max', -330);
+
+  await app.dragSlider('length', 'max', 119);
+
+  await expect(app.getText('Up to 10 mi')).toBeVisible();
 });

@@ -17,7 +17,7 @@ test('map', async ({ app, map, page, stack, saveScreenshot }) => {
   await app.getButton('Show 2D map').click();
 
   await app.getButton('Filters').click();
-  await app.dragSlider('Maximum length', -120);
+  await app.dragSlider('length', 'max', -120);
   await page.getByRole('checkbox', { name: 'Easy' }).click();
   await page.getByRole('checkbox', { name: 'Moderate' }).click();
   await app.getButton(/^Show \d+ trails/).waitFor();

@@ -47,12 +47,10 @@ export class AppDriver {
     });
   }
 
-  async dragSlider(name: string, offsetPx: number): Promise<void> {
-    const thumb = this.page.getByRole('slider', { name });
-    // The slider's touch area covers its thumbs.
-    await thumb.scrollIntoViewIfNeeded();
-    await thumb.hover({ force: true });
-    const { x, y, width, height } = (await thumb.boundingBox())!;
+  async dragSlider(quantityName: string, thumb: 'min' | 'max', offsetPx: number): Promise<void> {
+    const locator = this.page.getByTestId(`${quantityName} slider`).getByLabel(thumb);
+    await locator.hover();
+    const { x, y, width, height } = (await locator.boundingBox())!;
     await this.page.mouse.down();
     await this.page.mouse.move(x + width / 2 + offsetPx, y + height / 2, { steps: 5 });
     await this.page.mouse.up();

@@ -1,15 +1,8 @@
-import { Slider } from '@miblanchard/react-native-slider';
+import { RangeSlider as TwoThumbSlider } from '@react-native-assets/slider';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  createThemedStyles,
-  fixedColors,
-  MIN_TOUCH_SIZE,
-  radius,
-  shadows,
-  spacing,
-  useColors,
-} from '../design';
+import { createThemedStyles, fixedColors, MIN_TOUCH_SIZE, shadows, useColors } from '../design';
 import { AdjustableView } from './AdjustableView';
 
 const THUMB_SIZE = 28;
@@ -36,51 +29,54 @@ export function RangeSlider({
 }: RangeSliderProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-
-  const changeRange = ([newMin = min, newMax = max]: number[]): void => {
+  const changeRange = (newMin: number, newMax: number): void => {
     if (newMin >= 0 && newMin < newMax && newMax <= limit) onChange([newMin, newMax]);
   };
-  const renderThumb = (thumbIndex: number): ReactNode => {
-    const isMin = thumbIndex === 0;
-    const value = isMin ? min : max;
-    return (
-      <AdjustableView
-        label={`${isMin ? 'Minimum' : 'Maximum'} ${quantityName}`}
-        fraction={value / limit}
-        valueText={describeValue(value)}
-        onStep={(direction) =>
-          changeRange(isMin ? [min + direction * step, max] : [min, max + direction * step])
-        }
-        style={styles.thumb}
-      />
-    );
-  };
-
   return (
-    <Slider
-      value={[min, max]}
-      maximumValue={limit}
-      step={step}
-      onValueChange={changeRange}
-      renderThumbComponent={renderThumb}
-      // A clickable track would take the touches that scroll the sheet.
-      trackClickable={false}
-      thumbTouchSize={{ width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE }}
-      minimumTrackTintColor={colors.secondary}
-      maximumTrackTintColor={colors.hairline}
-      containerStyle={styles.slider}
-      trackStyle={styles.track}
-    />
+    <View>
+      {/* The library names its thumbs only "min" and "max", so screen readers get these instead. */}
+      <View style={[StyleSheet.absoluteFill, styles.controls]}>
+        <AdjustableView
+          label={`Minimum ${quantityName}`}
+          fraction={min / limit}
+          valueText={describeValue(min)}
+          onStep={(direction) => changeRange(min + direction * step, max)}
+          style={styles.control}
+        />
+        <AdjustableView
+          label={`Maximum ${quantityName}`}
+          fraction={max / limit}
+          valueText={describeValue(max)}
+          onStep={(direction) => changeRange(min, max + direction * step)}
+          style={styles.control}
+        />
+      </View>
+      <View aria-hidden testID={`${quantityName} slider`}>
+        <TwoThumbSlider
+          range={[min, max]}
+          minimumValue={0}
+          maximumValue={limit}
+          step={step}
+          minimumRange={step}
+          trackHeight={6}
+          thumbSize={THUMB_SIZE}
+          inboundColor={colors.secondary}
+          outboundColor={colors.hairline}
+          thumbStyle={styles.thumb}
+          hitSlop={THUMB_SIZE / 2}
+          onValueChange={onChange}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  slider: { height: THUMB_SIZE, marginVertical: spacing.sm },
-  track: { height: 6, borderRadius: radius.pill },
+  controls: { flexDirection: 'row' },
+  control: { flex: 1 },
+  slider: { height: MIN_TOUCH_SIZE, marginHorizontal: THUMB_SIZE / 2 },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: colors.secondary,
     backgroundColor: fixedColors.white,
