@@ -84,6 +84,14 @@ module.exports = defineConfig([
     files: ['src/**', 'index.ts'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name='View'] > JSXExpressionContainer > Literal",
+          message: 'React Native renders a string only inside Text.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -73,7 +73,6 @@ export function PlaceHero({ place, subtitle, height, marker }: PlaceHeroProps): 
         />
       </PlacePicture>
       <View onLayout={handleTitleLayout}>
-        {' '}
         <Text
           role="heading"
           variant={place.name.length > 24 ? 'headline' : 'display'}
