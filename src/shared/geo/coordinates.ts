@@ -43,3 +43,8 @@ export function snapBounds([west, south, east, north]: Bounds, stepDeg: number):
     snapValue(Math.ceil, north, 85),
   ];
 }
+
+/** Rounds to about 100 m, so that a search sends no exact position and ignores GPS jitter. */
+export function roundSearchCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(3));
+}

@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useHomeCamera } from '@/features/map';
 import { CompactPlaceCard, type PlaceSummary, usePlaceSearch } from '@/features/places';
 import { Button, Notice, Sheet, Skeleton, TextField } from '@/shared/components';
+import { roundSearchCoordinate } from '@/shared/geo/coordinates';
 import { useDebouncedValue } from '@/shared/hooks';
+import { useUserLocation } from '@/shared/location/userLocationStore';
 import { useRecords } from '@/shared/sync';
 
 import type { SharedRoute } from '../types';
@@ -15,7 +17,7 @@ interface RoutePickerProps {
   onChoose: (route: SharedRoute | null) => void;
 }
 
-/** Chooses a trail: bookmarked ones first, then those nearest to the map's center. */
+/** Chooses a trail: bookmarked ones first, then those nearest to the user or the map's center. */
 export function RoutePickerSheet({
   onChoose,
   onClose,
@@ -30,7 +32,10 @@ export function RoutePickerSheet({
 function RoutePicker({ onChoose }: RoutePickerProps): ReactNode {
   const [queryText, setQueryText] = useState('');
   const q = useDebouncedValue(queryText.trim(), SEARCH_DELAY_MS);
-  const [lon, lat] = useHomeCamera()?.center ?? [];
+  // Read once, so that a new fix does not reorder the list.
+  const [fix] = useState(useUserLocation((state) => state.fix));
+  const mapCenter = useHomeCamera()?.center;
+  const [lon, lat] = (fix ? [fix.lon, fix.lat] : (mapCenter ?? [])).map(roundSearchCoordinate);
   // A text search covers every kind, so that it also finds long trails.
   const search = usePlaceSearch({ q, lon, lat, kind: q ? undefined : 'trail' });
   const bookmarkedPlaces = (useRecords('bookmark').data ?? [])

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useHomeCamera, useRequestLocation } from '@/features/map';
-import type { LonLat } from '@/shared/geo/coordinates';
+import { type LonLat, roundSearchCoordinate } from '@/shared/geo/coordinates';
 import { measureDistanceM } from '@/shared/geo/measurement';
 import { useUserLocation } from '@/shared/location/userLocationStore';
 
@@ -15,23 +15,18 @@ export interface SearchOrigin {
   toggleOrigin: () => Promise<void>;
 }
 
-/** Rounds to about 100 m, so that GPS jitter starts no new search. */
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(3));
-}
-
 /** Returns the point that results are sorted from: the user or the map center. */
 export function useSearchOrigin(): SearchOrigin {
   const [chosenOrigin, setChosenOrigin] = useState<'user' | 'map'>();
   const requestLocation = useRequestLocation();
   const center = useHomeCamera()?.center;
-  const lon = useUserLocation(({ fix }) => fix && roundCoordinate(fix.lon));
-  const lat = useUserLocation(({ fix }) => fix && roundCoordinate(fix.lat));
+  const lon = useUserLocation(({ fix }) => fix && roundSearchCoordinate(fix.lon));
+  const lat = useUserLocation(({ fix }) => fix && roundSearchCoordinate(fix.lat));
 
   const userPosition: LonLat | undefined = lon === null || lat === null ? undefined : [lon, lat];
   const mapCenter: LonLat | undefined = center && [
-    roundCoordinate(center[0]),
-    roundCoordinate(center[1]),
+    roundSearchCoordinate(center[0]),
+    roundSearchCoordinate(center[1]),
   ];
   const isMapElsewhere =
     userPosition &&
