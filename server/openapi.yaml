@@ -2798,6 +2798,14 @@ components:
           type: number
           format: double
           nullable: true
+        routeSpanM:
+          type: array
+          items:
+            type: number
+            format: double
+          nullable: true
+          description: The start and end along a route outside which the hazard does
+            not apply.
         parkName:
           type: string
           description: The park that issued a notice.
@@ -4583,6 +4591,14 @@ components:
           items:
             type: number
             format: double
+        distanceAnchors:
+          type: array
+          items:
+            type: array
+            items:
+              type: integer
+          description: For a simplified route, [vertex index across all lines, true
+            meters] pairs.
         permitText:
           type: string
         permitUrl:

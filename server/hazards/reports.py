@@ -2,16 +2,18 @@
 
 from dataclasses import dataclass, replace
 
+from django.contrib.gis.db.models import Extent
 from django.contrib.gis.geos import Polygon
 from django.db.models import Q
 from shapely.geometry.base import BaseGeometry
 
-from common.geometry import METERS_PER_MILE, convert_to_shapely, expand_bounds
+from common.geometry import METERS_PER_MILE, Bounds, convert_to_shapely, expand_bounds
+from common.route_steps import DistanceAnchors
 from hazards.feed_status import FeedStatus, get_feed_status
 from hazards.models import FeedName, Hazard, HazardKind
 from hazards.park_notices import build_park_notice_status, find_checked_parks, list_park_notices
 from hazards.proximity import AreaLocator
-from places.models import Place, PlaceKind
+from places.models import Place
 
 # A weather alert is reported only where it covers part of the place.
 MAX_DISTANCE_M_BY_FEED = {FeedName.WILDFIRE: 10 * METERS_PER_MILE, FeedName.WEATHER: 0}
@@ -19,6 +21,8 @@ MAX_DISTANCE_M_BY_FEED = {FeedName.WILDFIRE: 10 * METERS_PER_MILE, FeedName.WEAT
 SEARCH_PADDING_M = 200
 # An alert this close whose zones did not all resolve may cover the place.
 UNRESOLVED_ZONE_MARGIN_M = 100_000
+# A park is taken to reach this far beyond its trails and campgrounds.
+PARK_MARGIN_M = 10 * METERS_PER_MILE
 
 
 @dataclass(frozen=True)
@@ -28,6 +32,8 @@ class Finding:
     distance_m: float | None = None
     # How far along a route it first meets the hazard.
     route_distance_m: float | None = None
+    # Meters along a route outside which the hazard does not apply; None if unknown.
+    route_span_m: tuple[float, float] | None = None
     # The park that issued a notice.
     park_name: str = ""
 
@@ -41,18 +47,20 @@ class HazardReport:
 
 
 def build_place_report(place: Place) -> HazardReport:
-    return build_hazard_report(place, convert_to_shapely(place.geometry), get_true_length_m(place))
+    return build_hazard_report(
+        place, convert_to_shapely(place.geometry), get_distance_anchors(place)
+    )
 
 
-def get_true_length_m(place: Place) -> float | None:
-    """Return the length of a long trail, whose stored line is simplified and up to 4% shorter."""
-    is_long_trail = place.kind == PlaceKind.LONG_TRAIL and hasattr(place, "trail")
-    return place.trail.length_m if is_long_trail else None
+def get_distance_anchors(place: Place) -> DistanceAnchors:
+    return list(place.trail.distance_anchors) if hasattr(place, "trail") else []
 
 
-def build_hazard_report(place: Place, shape: BaseGeometry, length_m: float | None) -> HazardReport:
+def build_hazard_report(
+    place: Place, shape: BaseGeometry, anchors: DistanceAnchors
+) -> HazardReport:
     """Return the hazards of `shape`, most urgent first. `place` supplies the park and state."""
-    locator = AreaLocator(shape, length_m)
+    locator = AreaLocator(shape, anchors)
     findings = [*find_hazards(FeedName.WILDFIRE, locator), *find_hazards(FeedName.WEATHER, locator)]
     findings.sort(
         key=lambda finding: (finding.distance_m, HazardKind.values.index(finding.hazard.kind))
@@ -60,11 +68,22 @@ def build_hazard_report(place: Place, shape: BaseGeometry, length_m: float | Non
     feeds = [get_feed_status(FeedName.WILDFIRE), get_weather_status(shape, place.state_code)]
     if checked_parks := find_checked_parks(place, shape):
         feeds.append(build_park_notice_status(checked_parks))
-    parks = [checked_park.place for checked_park in checked_parks]
-    for park in parks:
-        findings += [Finding(notice, park_name=park.name) for notice in list_park_notices(park)]
-    crossed_park_names = [park.name for park in parks if park.id not in (place.id, place.park_id)]
+    crossed_park_names = []
+    for park in (checked_park.place for checked_park in checked_parks):
+        route_span_m = None
+        if park.id not in (place.id, place.park_id):
+            crossed_park_names.append(park.name)
+            route_span_m = locator.measure_route_span(estimate_park_bounds(park))
+        findings += [
+            Finding(notice, route_span_m=route_span_m, park_name=park.name)
+            for notice in list_park_notices(park)
+        ]
     return HazardReport(findings, feeds, crossed_park_names)
+
+
+def estimate_park_bounds(park: Place) -> Bounds:
+    member_bounds = Place.objects.filter(park=park).aggregate(bounds=Extent("geometry"))["bounds"]
+    return expand_bounds(member_bounds, PARK_MARGIN_M)
 
 
 def build_search_box(shape: BaseGeometry, margin_m: float) -> Polygon:
@@ -84,7 +103,8 @@ def find_hazards(feed_name: FeedName, locator: AreaLocator) -> list[Finding]:
         distance_m = locator.measure_distance(area, margin_m)
         if distance_m <= max_distance_m:
             route_distance_m = locator.measure_route_to_entry(area) if distance_m == 0 else None
-            findings.append(Finding(hazard, distance_m, route_distance_m))
+            route_span_m = locator.measure_route_span(expand_bounds(area.bounds, margin_m))
+            findings.append(Finding(hazard, distance_m, route_distance_m, route_span_m))
     return findings
 
 

@@ -36,7 +36,14 @@ class FindingSerializer(serializers.Serializer[Finding]):
     hazard = HazardSerializer()
     distanceM = serializers.FloatField(source="distance_m", allow_null=True)
     routeDistanceM = serializers.FloatField(source="route_distance_m", allow_null=True)
-    # Optional, like crossedParkNames, because a report that a phone has stored can lack it.
+    # These and crossedParkNames are optional, because a report that a phone stored can lack them.
+    routeSpanM = serializers.ListField(
+        source="route_span_m",
+        child=serializers.FloatField(),
+        allow_null=True,
+        required=False,
+        help_text="The start and end along a route outside which the hazard does not apply.",
+    )
     parkName = serializers.CharField(
         source="park_name", required=False, help_text="The park that issued a notice."
     )

@@ -9,8 +9,9 @@ from django.utils import timezone
 from shapely.geometry.base import BaseGeometry
 
 from common.geometry import METERS_PER_MILE, convert_to_shapely
+from common.route_steps import DistanceAnchors
 from common.time_zones import find_time_zone
-from hazards.reports import build_hazard_report, get_true_length_m
+from hazards.reports import build_hazard_report, get_distance_anchors
 from live_shares.emergencies import find_emergency
 from live_shares.models import CheckIn, CheckInKind, LiveShare, MessengerStatus
 from live_shares.page_map import build_geojson, build_outline, list_shapes
@@ -38,7 +39,7 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
     emergency = find_emergency(check_ins)
     place = share.place or Place()
     route = get_route(share)
-    length_m = share.route_length_m if share.planned_route else get_true_length_m(place)
+    anchors = get_route_anchors(share)
     context: dict[str, Any] = {
         "share": share,
         "hiker_name": share.user.get_display_name() or "Your hiker",
@@ -54,11 +55,11 @@ def build_page_context(share: LiveShare) -> dict[str, Any]:
         "agency": find_agency_contact(share),
     }
     if route:
-        hazards = build_hazard_report(place, route, length_m)
+        hazards = build_hazard_report(place, route, anchors)
         context["hazards"] = hazards
         context["are_hazard_feeds_current"] = all(feed.is_current for feed in hazards.feeds)
     if located_check_ins:
-        context["position"] = describe_position(located_check_ins[0], route, length_m)
+        context["position"] = describe_position(located_check_ins[0], route, anchors)
     if shapes := list_shapes(route, located_check_ins):
         _, last_shape = shapes[-1]
         context |= {
@@ -84,6 +85,13 @@ def get_route(share: LiveShare) -> BaseGeometry | None:
     return convert_to_shapely(geometry) if geometry and geometry.dims == 1 else None
 
 
+def get_route_anchors(share: LiveShare) -> DistanceAnchors:
+    if not share.planned_route:
+        return get_distance_anchors(share.place) if share.place else []
+    last_index = share.planned_route.num_coords - 1
+    return [(0, 0), (last_index, share.route_length_m)] if share.route_length_m else []
+
+
 def find_agency_contact(share: LiveShare) -> dict[str, str] | None:
     for place in (share.place, share.place.park) if share.place else ():
         if place and place.agency_phone:
@@ -92,12 +100,12 @@ def find_agency_contact(share: LiveShare) -> dict[str, str] | None:
 
 
 def describe_position(
-    check_in: CheckIn, route: BaseGeometry | None, length_m: float | None
+    check_in: CheckIn, route: BaseGeometry | None, anchors: DistanceAnchors
 ) -> dict[str, Any]:
     assert check_in.point is not None
     lon, lat = check_in.point.coords
     accuracy_m = check_in.accuracy_m or 0
-    route_position = locate_on_route(route, lon, lat, length_m) if route else None
+    route_position = locate_on_route(route, lon, lat, anchors) if route else None
     return {
         "check_in": check_in,
         "located_at": check_in.located_at or check_in.created_at,

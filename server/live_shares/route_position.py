@@ -6,7 +6,7 @@ import numpy as np
 from shapely.geometry.base import BaseGeometry
 
 from common.geometry import EARTH_RADIUS_M
-from common.route_steps import split_into_steps
+from common.route_steps import DistanceAnchors, split_into_steps
 
 METERS_PER_DEGREE = np.radians(EARTH_RADIUS_M)
 # Parts of the route that are this close to equally near are all candidates.
@@ -24,10 +24,9 @@ class RoutePosition:
 
 
 def locate_on_route(
-    route: BaseGeometry, lon: float, lat: float, length_m: float | None
+    route: BaseGeometry, lon: float, lat: float, anchors: DistanceAnchors
 ) -> RoutePosition:
-    """`length_m` is the true length of a simplified route, to which distances are scaled."""
-    starts, ends, lengths_m = split_into_steps(route, length_m)
+    starts, ends, lengths_m = split_into_steps(route, anchors)
 
     # Each segment in meters, on a plane whose origin is the position.
     scale = METERS_PER_DEGREE * np.array([np.cos(np.radians(lat)), 1])

@@ -135,6 +135,12 @@ class Trail(models.Model):
         blank=True,
         help_text="Elevations in meters, evenly spaced from start to end. Empty when unknown.",
     )
+    distance_anchors = models.JSONField(
+        default=list,
+        blank=True,
+        help_text="For a simplified route, pairs of a vertex's index and its true distance in"
+        " meters, from the first vertex to the last. Empty otherwise.",
+    )
     permit_text = models.TextField(blank=True)
     permit_url = models.URLField(max_length=500, blank=True)
     season_text = models.TextField(blank=True)

@@ -46,6 +46,13 @@ class TrailSerializer(serializers.Serializer[Trail]):
     dogsAllowed = serializers.BooleanField(source="dogs_allowed", allow_null=True)
     accessible = serializers.BooleanField(allow_null=True)
     profile = serializers.ListField(child=serializers.FloatField())
+    # Optional, because a page that a phone has stored can lack it.
+    distanceAnchors = serializers.ListField(
+        source="distance_anchors",
+        child=serializers.ListField(child=serializers.IntegerField()),
+        required=False,
+        help_text="For a simplified route, [vertex index across all lines, true meters] pairs.",
+    )
     permitText = serializers.CharField(source="permit_text")
     permitUrl = serializers.CharField(source="permit_url")
     seasonText = serializers.CharField(source="season_text")

@@ -33,14 +33,27 @@ def test_crossing_is_located_at_first_entry_along_route(client, trail):
     assert finding["routeDistanceM"] == pytest.approx(5555, abs=5)
 
 
-def test_crossing_on_long_trail_is_scaled_to_true_length(client):
-    line = LineString((-110, 43), (-110, 43.1))
-    long_trail = TrailFactory(place__kind="longtrail", place__geometry=line, length_m=12_000).place
+def test_crossing_on_simplified_route_follows_distance_anchors(client):
+    line = LineString((-110, 43), (-110, 43.1), (-110, 43.2))
+    anchors = [[0, 0], [1, 14_000], [2, 25_200]]
+    long_trail = TrailFactory(place__geometry=line, distance_anchors=anchors).place
     store_hazard("wildfire")
 
     (finding,) = fetch_report(client, long_trail)["findings"]
 
-    assert finding["routeDistanceM"] == pytest.approx(6000, abs=5)
+    assert finding["routeDistanceM"] == pytest.approx(7000, abs=5)
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected_span_km"), [("weather", [54, 68]), ("wildfire", [39, 83])]
+)
+def test_span_covers_part_of_route_that_hazard_is_reported_for(client, kind, expected_span_km):
+    trail = PlaceFactory(geometry=LineString([(-110, 43 + index / 100) for index in range(100)]))
+    store_hazard(kind, (-110.01, 43.5, -109.99, 43.6))
+
+    (finding,) = fetch_report(client, trail)["findings"]
+
+    assert [round(distance_m / 1000) for distance_m in finding["routeSpanM"]] == expected_span_km
 
 
 @pytest.mark.parametrize(("south", "expected_count"), [(43.24, 1), (43.25, 0)])

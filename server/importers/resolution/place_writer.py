@@ -8,10 +8,10 @@ from typing import Any
 import shapely
 from django.db import models
 from django.utils import timezone
-from shapely.geometry.base import BaseGeometry
 
 from common.bulk import copy_rows, upsert_rows
 from importers.resolution.draft import AMENITY_PREFIX, PlaceDraft
+from importers.trails.simplification import simplify_route
 from importers.writing.hashing import compute_hash
 from places.models import (
     Amenity,
@@ -36,9 +36,6 @@ UNCREDITED_FACTS = {
     "agency_name", "area_name", "is_paved", "is_route_calculated", "name", "permit_url", "point",
     "profile", "recreation_gov_id", "route_type", "states", "trailhead_name",
 }  # fmt: skip
-# Keeps the response for the Pacific Crest Trail under 300 kB gzipped.
-MAX_VERTEX_COUNT = 40_000
-INITIAL_TOLERANCE_DEGREES = 0.00003
 
 
 def write_drafts(drafts: list[PlaceDraft]) -> list[str]:
@@ -53,6 +50,9 @@ def write_drafts(drafts: list[PlaceDraft]) -> list[str]:
     }
     changed = [draft for draft in drafts if hashes[draft.id] != stored_hashes.get(draft.id)]
     changed_ids = [draft.id for draft in changed]
+    for draft in changed:
+        if isinstance(draft.geometry, shapely.MultiLineString):
+            draft.geometry, draft.values["distance_anchors"] = simplify_route(draft.geometry)
 
     upsert_rows(Place, [build_place_values(draft, hashes[draft.id]) for draft in changed], ["id"])
     for kind, model in DETAIL_MODELS.items():
@@ -78,7 +78,7 @@ def build_place_values(draft: PlaceDraft, content_hash: str) -> dict[str, Any]:
     return draft.values | {
         "id": draft.id,
         "kind": draft.kind,
-        "geometry": limit_vertex_count(draft.geometry),
+        "geometry": draft.geometry,
         "point": draft.get_point(),
         "state_code": draft.state_code,
         "park_id": draft.park_id,
@@ -87,19 +87,6 @@ def build_place_values(draft: PlaceDraft, content_hash: str) -> dict[str, Any]:
         "content_hash": content_hash,
         "updated_at": timezone.now(),
     }
-
-
-def limit_vertex_count(geometry: BaseGeometry) -> BaseGeometry:
-    simplified = geometry
-    tolerance = INITIAL_TOLERANCE_DEGREES
-    while (
-        isinstance(geometry, shapely.MultiLineString)
-        and shapely.count_coordinates(simplified) > MAX_VERTEX_COUNT
-    ):
-        parts = [part.simplify(tolerance, preserve_topology=False) for part in geometry.geoms]
-        simplified = shapely.MultiLineString([part.coords for part in parts])
-        tolerance *= 1.25
-    return simplified
 
 
 def build_detail_values(draft: PlaceDraft) -> dict[str, Any]:

@@ -12,7 +12,8 @@ from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
 from shapely.geometry.base import BaseGeometry
 
-from common.geometry import EARTH_RADIUS_M, WGS84_ELLIPSOID
+from common.geometry import EARTH_RADIUS_M
+from common.route_steps import measure_route
 
 Member = TypeVar("Member")
 Floats = NDArray[np.float64]
@@ -22,17 +23,6 @@ METERS_PER_DEGREE = EARTH_RADIUS_M * math.pi / 180
 OVERLAP_TOLERANCE_DEGREES = 35 / METERS_PER_DEGREE
 MIN_UNCOVERED_VERTEX_COUNT = 4
 LOCATOR_SPACING_DEGREES = 25 / METERS_PER_DEGREE
-
-
-def measure_route(geometry: BaseGeometry) -> tuple[Floats, Floats]:
-    """Return the vertices and the distance in meters to each. Gaps add no distance."""
-    coordinates, part_indexes = shapely.get_coordinates(
-        shapely.get_parts(geometry), return_index=True
-    )
-    steps_m = np.asarray(WGS84_ELLIPSOID.line_lengths(*coordinates.T)) * (
-        np.diff(part_indexes) == 0
-    )
-    return coordinates, np.concatenate([[0], np.cumsum(steps_m)])
 
 
 def convert_to_cartesian(coordinates: Floats) -> Floats:

@@ -10,8 +10,9 @@ import shapely
 from django.utils.text import slugify
 from scipy.spatial import KDTree
 
+from common.route_steps import measure_route
 from importers.normalization.text import build_match_key
-from importers.trails.lines import Floats, LineIndex, convert_to_cartesian, measure_route
+from importers.trails.lines import Floats, LineIndex, convert_to_cartesian
 from importers.trails.network import JOIN_TOLERANCE_M, Nodes
 from importers.trails.segment_network import SegmentNetwork
 from importers.trails.types import Route, Segment, Trailhead

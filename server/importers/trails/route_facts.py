@@ -4,8 +4,8 @@ import numpy as np
 from django.conf import settings
 from shapely.geometry.base import BaseGeometry
 
+from common.route_steps import measure_route
 from importers.records import Facts
-from importers.trails.lines import measure_route
 from places.route_metrics import compute_elevation_gain
 from tiles.elevation import sample_elevations
 

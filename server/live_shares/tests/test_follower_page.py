@@ -119,7 +119,7 @@ def test_scales_miles_of_planned_route_to_true_length(start_share, check_in, cli
 
 
 def test_scales_miles_of_long_trail_to_true_length(start_share, check_in, client):
-    TrailFactory(place__id="crest", place__kind="longtrail", length_m=2 * METERS_PER_MILE)
+    TrailFactory(place__id="crest", place__kind="longtrail", distance_anchors=[[0, 0], [1, 3219]])
     page_path = start_share(placeId="crest")
 
     check_in()

@@ -11,6 +11,19 @@ describe('sliceRoute', () => {
   });
   const section = sliceRoute(route, { startM: 250, endM: 750 });
 
+  it('cuts a simplified line by its distanceAnchors', () => {
+    const distanceAnchors = [
+      [0, 0],
+      [1, 1500],
+      [2, 2000],
+    ];
+    const simplifiedRoute = { ...route, lengthM: 2000, distanceAnchors };
+
+    const { lines } = sliceRoute(simplifiedRoute, { startM: 1500, endM: 2000 });
+
+    expect(lines).toEqual([route.lines[0]!.slice(1)]);
+  });
+
   it('cuts the line inside its edges', () => {
     const expectedLine = buildLine('0,250 0,500 250,500');
 

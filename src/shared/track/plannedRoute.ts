@@ -68,12 +68,33 @@ export function convertTrackToRoute(name: string, segments: TrackSegment[]): Pla
   };
 }
 
-function sliceLines(lines: LonLat[][], startFraction: number, endFraction: number): LonLat[][] {
-  const { vertexLines, lengthM } = measureLines(lines);
+/** Converts a true distance along `route` to one along `vertices`, its possibly simplified line. */
+function convertToLineDistanceM(
+  route: PlannedRoute,
+  vertices: RouteVertex[],
+  distanceM: number,
+): number {
+  const anchors = [...(route.distanceAnchors ?? []), [vertices.length - 1, route.lengthM]];
+  let previous = { lineM: 0, trueM: 0 };
+  for (const [index = 0, trueM = 0] of anchors) {
+    const lineM = vertices[index]?.distanceAlongM ?? 0;
+    if (trueM > distanceM) {
+      const fraction = (distanceM - previous.trueM) / (trueM - previous.trueM);
+      return previous.lineM + fraction * (lineM - previous.lineM);
+    }
+    previous = { lineM, trueM };
+  }
+  return previous.lineM;
+}
+
+function sliceLines(route: PlannedRoute, section: RouteSection): LonLat[][] {
+  const { vertexLines } = measureLines(route.lines);
+  const sliceStartM = convertToLineDistanceM(route, vertexLines.flat(), section.startM);
+  const sliceEndM = convertToLineDistanceM(route, vertexLines.flat(), section.endM);
   return vertexLines.flatMap((vertices) => {
     const lineStartM = vertices[0]?.distanceAlongM ?? 0;
-    const startM = Math.max(startFraction * lengthM, lineStartM);
-    const endM = Math.min(endFraction * lengthM, vertices.at(-1)?.distanceAlongM ?? 0);
+    const startM = Math.max(sliceStartM, lineStartM);
+    const endM = Math.min(sliceEndM, vertices.at(-1)?.distanceAlongM ?? 0);
     if (startM >= endM) return [];
     const findPosition = createPositionLookup([vertices.map(({ position }) => position)]);
     const innerPositions = vertices
@@ -104,8 +125,9 @@ export function sliceRoute(route: PlannedRoute, section: RouteSection): PlannedR
   );
   return {
     ...route,
-    lines: sliceLines(route.lines, startM / route.lengthM, endM / route.lengthM),
+    lines: sliceLines(route, { startM, endM }),
     lengthM,
+    distanceAnchors: [],
     gainM: computeCumulativeGainsM(profile).at(-1) ?? null,
     profile,
     waypoints: route.waypoints

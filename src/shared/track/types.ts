@@ -28,6 +28,8 @@ export interface PlannedRoute {
   /** In walking order, each with at least 2 positions. */
   lines: LonLat[][];
   lengthM: number;
+  /** Where `lines` are simplified: [vertex index across all lines, true distance in meters]. */
+  distanceAnchors?: number[][];
   gainM: number | null;
   /** Elevations in meters, evenly spaced from start to end. Empty when unknown. */
   profile: number[];

@@ -1,7 +1,7 @@
 {% extends "accounts/base_page.html" %}
 {% load static follower_page %}
 {% block title %}{{ share.title }}{% endblock %}
-{% block subtitle %}{{ share.title }} · {{ share.created_at|date:"M j" }}{% endblock %}
+{% block subtitle %}{{ share.title }}{% endblock %}
 {% block head %}
   <link rel="stylesheet" href="/map/maplibre/maplibre-gl.css">
   <link rel="stylesheet" href="{% static 'live_shares/followerPage.css' %}">

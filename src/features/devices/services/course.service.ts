@@ -1,7 +1,12 @@
 import { measureDistanceM } from '@/shared/geo/measurement';
 import type { GpxFile } from '@/shared/services';
-import { interpolateElevation } from '@/shared/track';
-import { buildFileStem, measureLines, type PlannedRoute, writeGpx } from '@/shared/track';
+import {
+  buildFileStem,
+  measureLines,
+  interpolateElevation,
+  type PlannedRoute,
+  writeGpx,
+} from '@/shared/track';
 
 import { selectVertices } from './simplification.service';
 

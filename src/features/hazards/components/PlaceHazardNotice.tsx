@@ -1,15 +1,17 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ListRow, Notice, Section, Sheet, Skeleton, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatAge, joinDetails } from '@/shared/format';
 import { useCurrentTime } from '@/shared/hooks';
+import type { RouteSection } from '@/shared/track';
 import { useUnits } from '@/shared/units';
 
 import { FEED_DISPLAY, HAZARD_DISPLAY } from '../hazards.config';
 import { usePlaceHazards } from '../hooks/usePlaceHazards';
 import {
+  appliesToSection,
   describeClosureCoverage,
   describeFeed,
   describeFinding,
@@ -21,20 +23,32 @@ import {
 import type { FeedStatus, Finding, HazardReport } from '../types';
 import { HazardDetails } from './HazardDetails';
 
+const TITLE_LINE_COUNT = 3;
+
 function findFeed(report: HazardReport | undefined, { hazard }: Finding): FeedStatus | undefined {
   return report?.feeds.find(({ name }) => name === hazard.feedName);
 }
 
 /** One dated line about what affects a place, which opens the full report. It never says "safe". */
-export function PlaceHazardNotice({ placeId }: { placeId: string }): ReactNode {
+export function PlaceHazardNotice({
+  placeId,
+  section,
+}: {
+  placeId: string;
+  section?: RouteSection;
+}): ReactNode {
   const { data: report, isPending, refetch } = usePlaceHazards(placeId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (isPending) return <Skeleton height={63} />;
   return (
     <>
-      <HazardLine report={report} onPress={report ? () => setIsSheetOpen(true) : refetch} />
+      <HazardLine
+        report={report}
+        section={section}
+        onPress={report ? () => setIsSheetOpen(true) : refetch}
+      />
       {isSheetOpen && report && (
-        <ReportSheet report={report} onClose={() => setIsSheetOpen(false)} />
+        <ReportSheet report={report} section={section} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );
@@ -42,21 +56,25 @@ export function PlaceHazardNotice({ placeId }: { placeId: string }): ReactNode {
 
 function HazardLine({
   report,
+  section,
   onPress,
 }: {
   report: HazardReport | undefined;
+  section: RouteSection | undefined;
   onPress: () => void;
 }): ReactNode {
   const nowMs = useCurrentTime();
   const units = useUnits();
-  const [finding, ...otherFindings] = listActiveFindings(report, nowMs);
+  const { fontScale } = useWindowDimensions();
+  const findings = listActiveFindings(report, nowMs);
+  const finding = findings.find((candidate) => appliesToSection(candidate, section));
   const uncheckedText = describeUncheckedFeeds(report, nowMs);
 
   if (report && finding) {
     const { icon, tone } = HAZARD_DISPLAY[finding.hazard.kind];
     const message = joinDetails(
       formatFeedSource(findFeed(report, finding), nowMs),
-      otherFindings.length > 0 && `${otherFindings.length} more`,
+      findings.length > 1 && `${findings.length - 1} more`,
       uncheckedText && `${uncheckedText} for updates`,
     );
     return (
@@ -64,7 +82,7 @@ function HazardLine({
         icon={icon}
         tone={tone}
         title={describeFinding(finding, report, units)}
-        maxTitleLineCount={3}
+        maxTitleLineCount={Math.ceil(TITLE_LINE_COUNT * fontScale)}
         message={message}
         onPress={onPress}
       />
@@ -87,7 +105,7 @@ function HazardLine({
   return (
     <Notice
       icon="radar"
-      title="No fires or weather alerts reported"
+      title={`No fires or weather alerts reported${section ? ' on your section' : ''}`}
       message={`Checked ${formatAge(oldestCheckMs, nowMs)}. ${caution}`}
       onPress={onPress}
     />
@@ -96,23 +114,31 @@ function HazardLine({
 
 function ReportSheet({
   report,
+  section,
   onClose,
 }: {
   report: HazardReport;
+  section: RouteSection | undefined;
   onClose: () => void;
 }): ReactNode {
   const nowMs = useCurrentTime();
   const units = useUnits();
+  const findings = listActiveFindings(report, nowMs);
+  const otherFindings = findings.filter((finding) => !appliesToSection(finding, section));
+  const renderFinding = (finding: Finding, index: number): ReactNode => (
+    <HazardDetails
+      key={index}
+      hazard={finding.hazard}
+      headline={describeFinding(finding, report, units)}
+      feed={findFeed(report, finding)}
+    />
+  );
   return (
     <Sheet title="Hazards" onClose={onClose}>
-      {listActiveFindings(report, nowMs).map((finding, index) => (
-        <HazardDetails
-          key={index}
-          hazard={finding.hazard}
-          headline={describeFinding(finding, report, units)}
-          feed={findFeed(report, finding)}
-        />
-      ))}
+      {findings.filter((finding) => appliesToSection(finding, section)).map(renderFinding)}
+      {otherFindings.length > 0 && (
+        <Section title="Outside your section">{otherFindings.map(renderFinding)}</Section>
+      )}
       <Section title="What was checked">
         <View style={styles.rows}>
           {report.feeds.map((feed) => (

@@ -2,6 +2,7 @@ import { formatShortDistance, type Units } from '@/shared/units';
 
 import type { FeedStatus, Hazard } from '../types';
 import {
+  appliesToSection,
   describeClosureCoverage,
   describeFeed,
   describeFinding,
@@ -99,4 +100,24 @@ it('drops an alert that has ended since the report was stored', () => {
   };
 
   expect(listActiveFindings({ findings: [finding], feeds: [] }, NOON_MS)).toEqual([]);
+});
+
+it('gives the mile at which a weather alert begins', () => {
+  const alert = { ...hazard, kind: 'weather' as const, title: 'Flood Watch' };
+
+  expect(describeFinding({ hazard: alert, distanceM: 0, routeDistanceM: 6760 }, {}, units)).toBe(
+    'Flood Watch from mile 4.2',
+  );
+});
+
+it.each([
+  [[0, 999], false],
+  [[0, 1000], true],
+  [[0, 9000], true],
+  [[2001, 3000], false],
+  [null, true],
+])('with routeSpanM %j, applying to 1,000–2,000 m is %s', (routeSpanM, expected) => {
+  const finding = { hazard, distanceM: 0, routeDistanceM: null, routeSpanM };
+
+  expect(appliesToSection(finding, { startM: 1000, endM: 2000 })).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { formatAge, formatDayAndTime, joinDetails } from '@/shared/format';
+import type { RouteSection } from '@/shared/track';
 import { DISTANCE_UNITS, formatWholeNumber, type Units } from '@/shared/units';
 
 import { FEED_DISPLAY } from '../hazards.config';
@@ -15,6 +16,12 @@ export function listActiveFindings(report: HazardReport | undefined, nowMs: numb
   );
 }
 
+/** A finding whose place along the route is unknown applies to every section. */
+export function appliesToSection({ routeSpanM }: Finding, section?: RouteSection): boolean {
+  const [startM = 0, endM = Infinity] = routeSpanM ?? [];
+  return !section || (startM <= section.endM && endM >= section.startM);
+}
+
 /** "Crosses the Ridge Fire perimeter at mile 4.2" */
 export function describeFinding(
   { hazard, distanceM, routeDistanceM, parkName }: Finding,
@@ -23,11 +30,11 @@ export function describeFinding(
 ): string {
   if (hazard.kind === 'park_notice')
     return `${crossedParkNames.length > 0 ? parkName : 'Park-wide'}: ${hazard.title}`;
-  if (hazard.kind === 'weather') return hazard.title;
-  if (routeDistanceM !== null) {
-    const marker = (routeDistanceM / DISTANCE_UNITS[unitSystem].meters).toFixed(1);
-    return `Crosses the ${hazard.title} perimeter at ${unitSystem === 'imperial' ? 'mile' : 'km'} ${marker}`;
-  }
+  const marker = ((routeDistanceM ?? 0) / DISTANCE_UNITS[unitSystem].meters).toFixed(1);
+  const markerText = `${unitSystem === 'imperial' ? 'mile' : 'km'} ${marker}`;
+  if (hazard.kind === 'weather')
+    return routeDistanceM ? `${hazard.title} from ${markerText}` : hazard.title;
+  if (routeDistanceM !== null) return `Crosses the ${hazard.title} perimeter at ${markerText}`;
   return distanceM
     ? `${hazard.title} is ${formatShortDistance(distanceM)} away`
     : `Overlaps the ${hazard.title} perimeter`;

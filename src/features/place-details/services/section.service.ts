@@ -1,7 +1,7 @@
 import type { Place, Trail } from '@/features/places';
 import type { LonLat } from '@/shared/geo/coordinates';
 import { getRouteLines } from '@/shared/geo/measurement';
-import { type RouteSection, sliceRoute } from '@/shared/track';
+import { formatSectionRange, type RouteSection, sliceRoute } from '@/shared/track';
 import { DISTANCE_UNITS, formatDistance, type UnitSystem } from '@/shared/units';
 
 import type { TimelineEntry } from './timeline.service';
@@ -16,16 +16,6 @@ export interface SelectedSection {
   place: Place & { trail: Trail };
 }
 
-/** Returns a distance in miles or kilometers as it would be typed: "12" or "48.5". */
-export function formatMarker(distanceM: number, unitSystem: UnitSystem): string {
-  return String(Number((distanceM / DISTANCE_UNITS[unitSystem].meters).toFixed(1)));
-}
-
-/** "mi 12–48.5" */
-function formatSectionRange({ startM, endM }: RouteSection, unitSystem: UnitSystem): string {
-  return `${DISTANCE_UNITS[unitSystem].symbol} ${formatMarker(startM, unitSystem)}–${formatMarker(endM, unitSystem)}`;
-}
-
 /** Returns undefined if the trail has been shortened past `range` since that was stored. */
 export function sliceSection(
   place: Place,
@@ -34,7 +24,7 @@ export function sliceSection(
 ): SelectedSection | undefined {
   const { id, name, geometry, trail } = place;
   if (!trail || range.startM >= trail.lengthM) return undefined;
-  const { lines, lengthM, gainM, profile } = sliceRoute(
+  const { lines, lengthM, distanceAnchors, gainM, profile } = sliceRoute(
     { ...trail, name, trailId: id, lines: getRouteLines(geometry), waypoints: [] },
     range,
   );
@@ -45,7 +35,7 @@ export function sliceSection(
     place: {
       ...place,
       geometry: { type: 'MultiLineString', coordinates: lines },
-      trail: { ...trail, lengthM, gainM, profile },
+      trail: { ...trail, lengthM, distanceAnchors, gainM, profile },
     },
   };
 }

@@ -10,7 +10,7 @@ import { Button, IconButton, StatRow, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
 import { formatWalkingTime } from '@/shared/format';
 import { computeBounds } from '@/shared/geo/measurement';
-import type { PlannedRoute } from '@/shared/track';
+import type { PlannedRoute, RouteSection } from '@/shared/track';
 import { useUnits } from '@/shared/units';
 
 import { IdleGpsBadge } from '../components/GpsBadge';
@@ -24,16 +24,24 @@ import type { RouteReference } from '../types';
 
 const MAX_NOTICE_HEIGHT_FRACTION = 0.28;
 
+interface RouteProps {
+  route: PlannedRoute;
+  /** The part of its trail that `route` was cut from. */
+  section: RouteSection | undefined;
+}
+
 /** The whole route, before the hiker starts following it. */
 export function FollowScreen({ route: { params } }: StaticScreenProps<RouteReference>): ReactNode {
   return (
     <RouteLoader title="Follow" reference={params}>
-      {(route) => <RouteOverview route={route} />}
+      {(route) => (
+        <RouteOverview route={route} section={'placeId' in params ? params.section : undefined} />
+      )}
     </RouteLoader>
   );
 }
 
-function RouteOverview({ route }: { route: PlannedRoute }): ReactNode {
+function RouteOverview({ route, section }: RouteProps): ReactNode {
   const navigation = useNavigation();
   const mapRef = useRef<MapCanvasHandle>(null);
   const { lines } = route;
@@ -51,7 +59,7 @@ function RouteOverview({ route }: { route: PlannedRoute }): ReactNode {
           status={<IdleGpsBadge />}
         />
       }
-      panel={<FollowPanel route={route} />}
+      panel={<FollowPanel route={route} section={section} />}
       renderMap={(insets) => (
         <HazardMap
           {...insets}
@@ -65,7 +73,7 @@ function RouteOverview({ route }: { route: PlannedRoute }): ReactNode {
   );
 }
 
-function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
+function FollowPanel({ route, section }: RouteProps): ReactNode {
   const navigation = useNavigation();
   const { startHike, resumeHike, followRoute } = useRecorderActions();
   const { formatDistance, formatHeight } = useUnits();
@@ -100,7 +108,7 @@ function FollowPanel({ route }: { route: PlannedRoute }): ReactNode {
         style={{ maxHeight: windowHeight * MAX_NOTICE_HEIGHT_FRACTION }}
         contentContainerStyle={styles.notices}
       >
-        {trailId !== null && <PlaceHazardNotice placeId={trailId} />}
+        {trailId !== null && <PlaceHazardNotice placeId={trailId} section={section} />}
         <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.35}>
           {isIdle
             ? 'Tarnway records your hike and alerts you if you leave the route, even with the screen off.'

@@ -1,5 +1,4 @@
-import { interpolateElevation } from '@/shared/track';
-import { computeCumulativeGainsM, type PlannedRoute } from '@/shared/track';
+import { computeCumulativeGainsM, interpolateElevation, type PlannedRoute } from '@/shared/track';
 
 import { buildRouteIndex, type RouteIndex } from './routeIndex.service';
 import type { RouteMatch } from './routeMatcher.service';

@@ -35,3 +35,15 @@ it('loads a stored trail with no connection after a restart', async () => {
 
   expect(await loadPlannedRoute(services, REFERENCE)).toEqual(expectedRoute);
 });
+
+it('names a section by its range', async () => {
+  const services = createTestServices();
+  services.api.onGet().reply(200, buildPlace({ name: 'Ridge' }));
+
+  const route = await loadPlannedRoute(services, {
+    ...REFERENCE,
+    section: { startM: 0, endM: 1609 },
+  });
+
+  expect(route?.name).toBe('Ridge, mi 0–1');
+});

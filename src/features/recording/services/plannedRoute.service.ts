@@ -4,9 +4,11 @@ import { getPlaceQueryKey, loadPlace, type Place } from '@/features/places';
 import { getQueryClient, type Schemas } from '@/shared/api';
 import { joinDetails } from '@/shared/format';
 import { getRouteLines } from '@/shared/geo/measurement';
+import { getPreferencesStore } from '@/shared/preferences/preferencesStore';
 import type { Services } from '@/shared/services';
 import {
   convertTrackToRoute,
+  formatSectionRange,
   getPosition,
   type PlannedRoute,
   type RouteWaypoint,
@@ -40,12 +42,13 @@ function convertToWaypoint(point: LongTrailPoint): RouteWaypoint {
 function convertPlaceToRoute({ id, name, geometry, trail, longTrail }: Place): PlannedRoute | null {
   const lines = getRouteLines(geometry);
   if (!trail || lines.length === 0) return null;
-  const { lengthM, gainM, profile } = trail;
+  const { lengthM, distanceAnchors, gainM, profile } = trail;
   return {
     name,
     trailId: id,
     lines,
     lengthM,
+    distanceAnchors,
     gainM,
     profile,
     waypoints: longTrail?.waypoints.map(convertToWaypoint) ?? [],
@@ -83,5 +86,8 @@ export async function loadPlannedRoute(
     getQueryClient(services).getQueryData<Place>(getPlaceQueryKey(placeId, 'page')) ??
     (await loadPlace(services, placeId));
   const route = convertPlaceToRoute(place);
-  return route && section ? sliceRoute(route, section) : route;
+  if (!route || !section) return route;
+  const { unitSystem } = getPreferencesStore(services).getState();
+  const name = `${route.name}, ${formatSectionRange(section, unitSystem)}`;
+  return { ...sliceRoute(route, section), name };
 }

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button, FormSheet, Text, TextField } from '@/shared/components';
-import type { RouteSection } from '@/shared/track';
+import { formatMarker, type RouteSection } from '@/shared/track';
 import { DISTANCE_UNITS, useUnits } from '@/shared/units';
 
-import { formatMarker, parseSection, type SectionInput } from '../../services/section.service';
+import { parseSection, type SectionInput } from '../../services/section.service';
 
 interface SectionSheetProps {
   lengthM: number;

@@ -70,7 +70,7 @@ export function PlacePage({
               message={`The source stopped listing this place on ${formatDay(place.removedAt)}. Check with the agency before you go.`}
             />
           )}
-          <PlaceHazardNotice placeId={place.id} />
+          <PlaceHazardNotice placeId={place.id} section={section?.range} />
           <TripReadyNotice place={place} section={section} />
           {!place.trail && <TripDownloadButton place={place} emphasis="outlined" isCompact />}
           {children}
