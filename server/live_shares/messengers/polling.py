@@ -116,13 +116,15 @@ def store_poll_result(
 
 
 def revise_sos_ends(share: LiveShare, messages_by_record_id: dict[str, FeedMessage]) -> list[str]:
-    """An SOS that uploads late changes which later message ends it. Return the revised ids."""
+    """Withdraw each stored end that an SOS uploaded late contradicts, and return their ids."""
     messages = messages_by_record_id.values()
     sos_times = [message.sent_at for message in messages if message.kind == CheckInKind.SOS]
     if not sos_times:
         return []
     revised_ids = []
-    for check_in in share.check_ins.filter(created_at__gt=min(sos_times)):
+    for check_in in share.check_ins.filter(
+        kind=CheckInKind.SOS_ENDED, created_at__gt=min(sos_times)
+    ):
         message = messages_by_record_id.get(check_in.record_id)
         if message and message.kind != check_in.kind:
             CheckIn.objects.filter(id=check_in.id).update(kind=message.kind)

@@ -83,6 +83,16 @@ def test_late_sos_of_other_device_reopens_emergency(poll_feed, time_machine):
     assert list_headings(page) == [SOS_HEADING]
 
 
+def test_sos_stays_active_after_its_report_leaves_the_feed(poll_feed, time_machine):
+    other_device = [build_placemark(minute=10, is_in_emergency=True), build_placemark(minute=20)]
+    poll_feed("inreach", build_inreach_feed([SOS], other_device))
+    time_machine.shift(timedelta(hours=1))
+
+    page = poll_feed("inreach", build_inreach_feed(other_device))
+
+    assert list_headings(page) == [SOS_HEADING]
+
+
 def test_phone_check_in_does_not_end_sos(poll_feed, check_in, client, time_machine):
     poll_feed("inreach", build_inreach_feed([SOS]))
     time_machine.shift(timedelta(hours=1))
