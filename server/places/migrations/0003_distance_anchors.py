@@ -3,8 +3,12 @@
 from django.db import migrations, models
 
 
-def expire_long_trails(apps, schema_editor):
-    """Make the next import rewrite each long trail, which computes its anchors."""
+def anchor_long_trail_ends(apps, schema_editor):
+    """Scale each long trail evenly for now. Clearing its hash makes the next import anchor it."""
+    for trail in apps.get_model("places", "Trail").objects.filter(place__kind="longtrail"):
+        last_index = trail.place.geometry.num_coords - 1
+        trail.distance_anchors = [[0, 0], [last_index, round(trail.length_m)]]
+        trail.save()
     apps.get_model("places", "Place").objects.filter(kind="longtrail").update(content_hash="")
 
 
@@ -23,5 +27,5 @@ class Migration(migrations.Migration):
                 help_text="For a simplified route, pairs of a vertex's index and its true distance in meters, from the first vertex to the last. Empty otherwise.",
             ),
         ),
-        migrations.RunPython(expire_long_trails, migrations.RunPython.noop),
+        migrations.RunPython(anchor_long_trail_ends, migrations.RunPython.noop),
     ]
