@@ -405,3 +405,25 @@ it("returns to the phone's time once a reset clock is corrected", async () => {
 
   expect((await readFixPage(services.database, 0)).at(-1)?.timestampMs).toBe(Date.now());
 });
+
+it('keeps every fix of a batch that spans more time than the clock was set back', async () => {
+  const services = await startRecording();
+  const shiftedFixes = FIXES.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - 120_000 }));
+  await deliverFixes(services, FIXES.slice(0, 40));
+  await deliverFixes(services, shiftedFixes.slice(39, 40));
+
+  await deliverFixes(services, shiftedFixes.slice(40));
+
+  expect(await readFixPage(services.database, 0)).toHaveLength(FIXES.length);
+});
+
+it("resumes on the phone's time if the clock was corrected during a pause", async () => {
+  const services = await startRecording();
+  setTime(START_TIME_MS - HOUR_MS);
+  await getRecorder(services).pauseRecording();
+  setTime(START_TIME_MS + 5000);
+
+  await getRecorder(services).resumeRecording();
+
+  expect(getState(services).recording?.intervals.at(-1)?.startMs).toBe(Date.now());
+});

@@ -6,7 +6,7 @@ import { getPreferencesStore, loadPreferences } from '@/shared/preferences/prefe
 import { type LocationFix, scopeToServices, type Services } from '@/shared/services';
 import { getPosition, type PlannedRoute, type TrackSegment } from '@/shared/track';
 
-import { ClockOffsetDetector } from './clockOffset.service';
+import { ClockOffsetDetector, MAX_CLOCK_SKEW_MS } from './clockOffset.service';
 import { describeDeviation } from './deviation.service';
 import { FixLog } from './fixLog.service';
 import { prepareRoute } from './followedRoute.service';
@@ -25,9 +25,9 @@ import {
 } from './recording.repository';
 import {
   closeInterval,
-  computeClockRollbackMs,
   convertToRecordingTime,
   createRecording,
+  findLastEventMs,
   isRecording,
   MAX_FIX_GAP_MS,
   openInterval,
@@ -96,10 +96,12 @@ class Recorder {
   }
 
   resumeRecording(): Promise<void> {
-    return this.updateRecording(async (recording) => {
+    return this.updateRecording(async (pausedRecording) => {
       await this.services.backgroundLocation.startUpdates();
+      const recording = this.resetClockRollback(pausedRecording, Date.now());
+      const startMs = convertToRecordingTime(recording, Date.now());
       this.applyChanges({
-        recording: { ...openInterval(recording, this.nowMs), interruptedAtMs: null },
+        recording: { ...openInterval(recording, startMs), interruptedAtMs: null },
       });
     });
   }
@@ -231,13 +233,15 @@ class Recorder {
   private compensateClockRollback(): void {
     const { recording } = this.state;
     if (!recording) return;
-    const clockRollbackMs = computeClockRollbackMs(
-      recording,
-      this.fixLog.getLastTimestampMs(),
-      Date.now(),
-    );
-    if (clockRollbackMs !== recording.clockRollbackMs)
-      this.applyChanges({ recording: { ...recording, clockRollbackMs } });
+    const lagMs = findLastEventMs(recording, this.fixLog.getLastTimestampMs()) - Date.now();
+    if (lagMs > recording.clockRollbackMs + MAX_CLOCK_SKEW_MS)
+      this.applyChanges({ recording: { ...recording, clockRollbackMs: lagMs } });
+  }
+
+  /** Returns `recording` on the phone's time, if its next event at `phoneTimeMs` stays in order. */
+  private resetClockRollback(recording: Recording, phoneTimeMs: number): Recording {
+    const lastEventMs = findLastEventMs(recording, this.fixLog.getLastTimestampMs());
+    return phoneTimeMs > lastEventMs ? { ...recording, clockRollbackMs: 0 } : recording;
   }
 
   /** Returns `batch` with its timestamps in the recording's time. */
@@ -249,11 +253,16 @@ class Recorder {
       deliveredAtMs,
       recording.clockOffsetMs,
     );
-    if (clockOffsetMs !== recording.clockOffsetMs)
-      this.applyChanges({ recording: { ...recording, clockOffsetMs } });
+    const earliestMs = batch.reduce(
+      (minMs, { timestampMs }) => Math.min(minMs, timestampMs - clockOffsetMs),
+      deliveredAtMs,
+    );
+    const { clockRollbackMs } = this.resetClockRollback(recording, earliestMs);
+    if (clockOffsetMs !== recording.clockOffsetMs || clockRollbackMs !== recording.clockRollbackMs)
+      this.applyChanges({ recording: { ...recording, clockOffsetMs, clockRollbackMs } });
     return batch.map((fix) => ({
       ...fix,
-      timestampMs: convertToRecordingTime(recording, fix.timestampMs - clockOffsetMs),
+      timestampMs: fix.timestampMs - clockOffsetMs + clockRollbackMs,
     }));
   }
 

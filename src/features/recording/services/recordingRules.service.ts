@@ -37,17 +37,10 @@ export function convertToRecordingTime(recording: Recording | null, phoneTimeMs:
   return phoneTimeMs + (recording?.clockRollbackMs ?? 0);
 }
 
-/** Returns the `clockRollbackMs` that keeps the present after the recording's last event. */
-export function computeClockRollbackMs(
-  recording: Recording,
-  lastFixMs: number,
-  phoneTimeMs: number,
-): number {
-  const interval = recording.intervals.at(-1);
-  const lastEventMs = Math.max(interval?.endMs ?? interval?.startMs ?? 0, lastFixMs);
-  const lagMs = lastEventMs - phoneTimeMs;
-  if (lagMs <= 0) return 0;
-  return lagMs > recording.clockRollbackMs + MAX_CLOCK_SKEW_MS ? lagMs : recording.clockRollbackMs;
+/** Returns the time of the latest start, pause or fix. */
+export function findLastEventMs({ intervals }: Recording, lastFixMs: number): number {
+  const interval = intervals.at(-1);
+  return Math.max(interval?.endMs ?? interval?.startMs ?? 0, lastFixMs);
 }
 
 export function isRecording(recording: Recording | null): boolean {
