@@ -48,9 +48,10 @@ export class AppDriver {
   }
 
   async dragSlider(quantityName: string, thumb: 'min' | 'max', offsetPx: number): Promise<void> {
-    const locator = this.page.getByTestId(`${quantityName} slider`).getByLabel(thumb);
-    await locator.hover();
-    const { x, y, width, height } = (await locator.boundingBox())!;
+    const slider = this.page.getByTestId(`${quantityName} slider`);
+    await slider.hover();
+    const { x, y, width, height } = (await slider.getByLabel(thumb).boundingBox())!;
+    await this.page.mouse.move(x + width / 2, y + height / 2);
     await this.page.mouse.down();
     await this.page.mouse.move(x + width / 2 + offsetPx, y + height / 2, { steps: 5 });
     await this.page.mouse.up();
