@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow, Notice, Section, Sheet, Skeleton, Text } from '@/shared/components';
 import { spacing } from '@/shared/design';
@@ -23,7 +23,7 @@ import {
 import type { FeedStatus, Finding, HazardReport } from '../types';
 import { HazardDetails } from './HazardDetails';
 
-const TITLE_LINE_COUNT = 3;
+const MAX_TITLE_LINE_COUNT = 6;
 
 function findFeed(report: HazardReport | undefined, { hazard }: Finding): FeedStatus | undefined {
   return report?.feeds.find(({ name }) => name === hazard.feedName);
@@ -65,7 +65,6 @@ function HazardLine({
 }): ReactNode {
   const nowMs = useCurrentTime();
   const units = useUnits();
-  const { fontScale } = useWindowDimensions();
   const findings = listActiveFindings(report, nowMs);
   const finding = findings.find((candidate) => appliesToSection(candidate, section));
   const uncheckedText = describeUncheckedFeeds(report, nowMs);
@@ -82,7 +81,7 @@ function HazardLine({
         icon={icon}
         tone={tone}
         title={describeFinding(finding, report, units)}
-        maxTitleLineCount={Math.ceil(TITLE_LINE_COUNT * fontScale)}
+        maxTitleLineCount={MAX_TITLE_LINE_COUNT}
         message={message}
         onPress={onPress}
       />

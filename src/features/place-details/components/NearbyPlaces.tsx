@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { BookmarkButton } from '@/features/bookmarks';
 import {
@@ -16,6 +16,9 @@ import { METERS_PER_MILE, useUnits } from '@/shared/units';
 
 const NEARBY_RADIUS_M = 25 * METERS_PER_MILE;
 const MAX_CARD_COUNT = 10;
+const MAX_CARD_WIDTH = 310;
+// Leaves the edge of the next card in view.
+const MAX_CARD_WIDTH_FRACTION = 0.87;
 
 interface NearbyPlacesProps {
   title: string;
@@ -31,6 +34,7 @@ export function NearbyPlaces({
 }: NearbyPlacesProps): ReactNode {
   const navigation = useNavigation();
   const units = useUnits();
+  const cardWidth = Math.min(useWindowDimensions().width * MAX_CARD_WIDTH_FRACTION, MAX_CARD_WIDTH);
   const { data } = usePlaceSearch({ kind, lon, lat, radiusM: NEARBY_RADIUS_M });
   const places = (data?.pages[0]?.results ?? [])
     .filter((place) => place.id !== id)
@@ -49,14 +53,10 @@ export function NearbyPlaces({
               units,
             )}
             onPress={() => navigation.navigate('Place', { placeId: place.id })}
-            style={styles.card}
+            style={{ width: cardWidth }}
           />
         ))}
       </CardRow>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { width: 310 },
-});
