@@ -3,46 +3,30 @@ import fc from 'fast-check';
 import { listActivities, readActivity } from '@/features/activities/services/activity.repository';
 import { createDatabase, MIGRATIONS, type SqlConnection } from '@/shared/database';
 import { updatePreferences } from '@/shared/preferences/preferencesStore';
-import type { LocationFix } from '@/shared/services';
-import type { PlannedRoute } from '@/shared/track';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { openNodeSqliteConnection } from '@test/nodeSqliteConnection';
+import {
+  deliverFixes,
+  FIXES,
+  getState,
+  HOUR_MS,
+  relaunchApp,
+  ROUTE,
+  setTime,
+  startRecording,
+  walkPath,
+} from '@test/recorderSupport';
 import { START_TIME_MS } from '@test/trackFactories';
-import { buildLine, buildPlannedRoute, simulateWalk } from '@test/walkFactories';
 
 import { getRecorder } from './recorder.service';
 import { readFixPage } from './recording.repository';
 import { computeElapsedS, isRecording } from './recordingRules.service';
 import { saveRecording } from './saveRecording.service';
-import { getRecordingStore } from '../store/recordingStore';
 
-const HOUR_MS = 3_600_000;
 const DRAFT = { name: 'Ridge walk', notes: '' };
-const ROUTE = buildPlannedRoute(buildLine('0,0 0,1000 0,0'));
-const FIXES = simulateWalk(buildLine('0,0 0,240'), { startMs: START_TIME_MS });
 
-const getState = (services: TestServices) => getRecordingStore(services).getState();
-const setTime = (timeMs: number) => jest.spyOn(Date, 'now').mockReturnValue(timeMs);
-const walkPath = (path: string) => simulateWalk(buildLine(path), { startMs: Date.now() + 1000 });
 const failWrites = ({ database }: TestServices) =>
   jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('database or disk is full'));
-
-async function startRecording(route: PlannedRoute | null = null, services = createTestServices()) {
-  setTime(START_TIME_MS);
-  await getRecorder(services).startRecording(route);
-  return services;
-}
-
-function deliverFixes(services: TestServices, fixes: LocationFix[]) {
-  setTime(fixes.at(-1)!.timestampMs);
-  return getRecorder(services).addFixes(fixes);
-}
-
-async function relaunchApp(previousServices: TestServices) {
-  const services = createTestServices(previousServices);
-  await getRecorder(services).restoreRecording();
-  return services;
-}
 
 describe('background location', () => {
   it.each(['pauseRecording', 'discardRecording'] as const)('ends with %s', async (action) => {
@@ -319,111 +303,4 @@ describe('killed before a random SQL statement, repeatedly', () => {
       { seed: 7, numRuns: 40 },
     );
   });
-});
-
-describe.each([
-  ['an hour slow', HOUR_MS],
-  ['5 minutes slow', 300_000],
-  ['an hour fast', -HOUR_MS],
-])("with the phone's clock %s", (_name, offsetMs) => {
-  const satelliteFixes = FIXES.map((fix) => ({ ...fix, timestampMs: fix.timestampMs + offsetMs }));
-  const expectedFixes = FIXES.slice(5).map(({ timestampMs }) => ({ timestampMs }));
-
-  async function recordSatelliteFixes() {
-    const services = await startRecording();
-    for (const fix of satelliteFixes) {
-      setTime(fix.timestampMs - offsetMs);
-      await getRecorder(services).addFixes([fix]);
-    }
-    return services;
-  }
-
-  it('stores each fix after the first 5 s, in phone time', async () => {
-    const services = await recordSatelliteFixes();
-
-    expect(await readFixPage(services.database, 0)).toMatchObject(expectedFixes);
-  });
-
-  it('stores the first fix after a relaunch', async () => {
-    const services = await relaunchApp(await recordSatelliteFixes());
-    const timestampMs = Date.now() + 1000;
-    await getRecorder(services).addFixes([
-      { ...FIXES.at(-1)!, timestampMs: timestampMs + offsetMs },
-    ]);
-
-    expect((await readFixPage(services.database, 0)).at(-1)).toMatchObject({ timestampMs });
-  });
-
-  it('ignores a repeated batch', async () => {
-    const services = await recordSatelliteFixes();
-    await getRecorder(services).addFixes(satelliteFixes.slice(20, 40));
-
-    expect(await readFixPage(services.database, 0)).toMatchObject(expectedFixes);
-  });
-});
-
-describe.each([
-  ['the phone', -HOUR_MS],
-  ['satellite', 0],
-])("with the phone's clock set back an hour, and fixes timed by %s", (_name, fixShiftMs) => {
-  async function walkAfterRollback(path: string) {
-    const services = await startRecording(ROUTE);
-    await deliverFixes(services, FIXES);
-    for (const fix of walkPath(path)) {
-      setTime(fix.timestampMs - HOUR_MS);
-      await getRecorder(services).addFixes([{ ...fix, timestampMs: fix.timestampMs + fixShiftMs }]);
-    }
-    return services;
-  }
-
-  it('continues the stored track', async () => {
-    const services = await relaunchApp(await walkAfterRollback('0,240 0,480'));
-
-    expect(getState(services).track.stats.distanceM).toBeCloseTo(470, -1.5);
-  });
-
-  it('keeps the timer running', async () => {
-    const services = await walkAfterRollback('0,240 0,480');
-
-    expect(computeElapsedS(getState(services).recording!, Date.now())).toBeCloseTo(400, -1);
-  });
-
-  it('still alerts off route', async () => {
-    const services = await walkAfterRollback('0,240 80,240');
-
-    expect(services.routeAlerts.showAlert).toHaveBeenCalledTimes(1);
-  });
-});
-
-it("returns to the phone's time once a reset clock is corrected", async () => {
-  const services = await startRecording();
-  await deliverFixes(services, FIXES.slice(0, 100));
-  setTime(0);
-  const relaunchedServices = await relaunchApp(services);
-
-  await deliverFixes(relaunchedServices, FIXES.slice(100));
-
-  expect((await readFixPage(services.database, 0)).at(-1)?.timestampMs).toBe(Date.now());
-});
-
-it('keeps every fix of a batch that spans more time than the clock was set back', async () => {
-  const services = await startRecording();
-  const shiftedFixes = FIXES.map((fix) => ({ ...fix, timestampMs: fix.timestampMs - 120_000 }));
-  await deliverFixes(services, FIXES.slice(0, 40));
-  await deliverFixes(services, shiftedFixes.slice(39, 40));
-
-  await deliverFixes(services, shiftedFixes.slice(40));
-
-  expect(await readFixPage(services.database, 0)).toHaveLength(FIXES.length);
-});
-
-it("resumes on the phone's time if the clock was corrected during a pause", async () => {
-  const services = await startRecording();
-  setTime(START_TIME_MS - HOUR_MS);
-  await getRecorder(services).pauseRecording();
-  setTime(START_TIME_MS + 5000);
-
-  await getRecorder(services).resumeRecording();
-
-  expect(getState(services).recording?.intervals.at(-1)?.startMs).toBe(Date.now());
 });
