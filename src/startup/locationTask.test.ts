@@ -60,7 +60,7 @@ it('retries a failed check-in after 30 s without a timer', async () => {
   expect(server.confirmedRequests).toEqual([CHECK_IN_REQUEST]);
 });
 
-it('sends it after the app has unmounted', async () => {
+it('sends a queued check-in after the app has unmounted', async () => {
   services.network.setConnectionType('none');
   const releaseSync = await acquireSync(services);
   await deliverFixes(1);

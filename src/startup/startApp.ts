@@ -12,7 +12,6 @@ import { startDownloads, startPlaceIndexRefresh } from '@/features/offline';
 import { getRecorder } from '@/features/recording';
 import { startQueryRefresh } from '@/shared/api';
 import { startUserLocationWatch } from '@/shared/location/userLocationStore';
-import { loadPreferences } from '@/shared/preferences/preferencesStore';
 import type { Services, Unsubscribe } from '@/shared/services';
 
 import { acquireSync } from './acquireSync';
@@ -27,13 +26,13 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
       Inter_700Bold,
       ...MaterialCommunityIcons.font,
     }),
-    loadPreferences(services),
     loadHomeCamera(services),
     // On a full disk the app must still open; it then has no backup map.
     installBundledMap(services).catch(() => undefined),
   ]);
   await getRecorder(services).restoreRecording();
   const stopCallbacks = [
+    // Also loads the preferences, which the first screen needs.
     await acquireSync(services),
     await startUserLocationWatch(services),
     startQueryRefresh(services),

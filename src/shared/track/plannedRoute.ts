@@ -89,8 +89,9 @@ function convertToLineDistanceM(
 
 function sliceLines(route: PlannedRoute, section: RouteSection): LonLat[][] {
   const { vertexLines } = measureLines(route.lines);
-  const sliceStartM = convertToLineDistanceM(route, vertexLines.flat(), section.startM);
-  const sliceEndM = convertToLineDistanceM(route, vertexLines.flat(), section.endM);
+  const routeVertices = vertexLines.flat();
+  const sliceStartM = convertToLineDistanceM(route, routeVertices, section.startM);
+  const sliceEndM = convertToLineDistanceM(route, routeVertices, section.endM);
   return vertexLines.flatMap((vertices) => {
     const lineStartM = vertices[0]?.distanceAlongM ?? 0;
     const startM = Math.max(sliceStartM, lineStartM);

@@ -123,7 +123,7 @@ it('fails a download that makes no progress', async () => {
   });
 });
 
-it('retries a stalled download by itself', async () => {
+it('retries a stalled download after RETRY_DELAY_MS', async () => {
   const { services, getRegion, addRegion, holdPacks } = await launchQueue();
   holdPacks();
   await addRegion();

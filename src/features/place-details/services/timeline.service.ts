@@ -1,5 +1,6 @@
 import type { LonLat } from '@/shared/geo/coordinates';
 import { measureDistanceM } from '@/shared/geo/measurement';
+import { measureLines } from '@/shared/track';
 import { METERS_PER_MILE } from '@/shared/units';
 
 import type { Waypoint, WaypointCategory } from '../types';
@@ -29,25 +30,19 @@ export interface WaypointEntry {
 
 export type TimelineEntry = RouteGap | StretchWithoutWaterData | WaypointEntry;
 
-function measureLineM(line: LonLat[]): number {
-  return line.reduce(
-    (sum, position, index) => sum + measureDistanceM(line[index - 1] ?? position, position),
-    0,
-  );
-}
-
 /** Locates the breaks between `lines`, which are simplified and so shorter than `lengthM`. */
 export function findRouteGaps(lines: LonLat[][], lengthM: number): RouteGap[] {
   if (lines.length < 2) return [];
-  const gaps: RouteGap[] = [];
-  let drawnLengthM = 0;
-  for (const [index, line] of lines.entries()) {
-    drawnLengthM += measureLineM(line);
-    const [from, to] = [line.at(-1), lines[index + 1]?.[0]];
-    if (from && to)
-      gaps.push({ type: 'gap', distanceM: drawnLengthM, lengthM: measureDistanceM(from, to) });
-  }
-  return gaps.map((gap) => ({ ...gap, distanceM: (gap.distanceM * lengthM) / drawnLengthM }));
+  const { vertexLines, lengthM: drawnLengthM } = measureLines(lines);
+  return vertexLines.flatMap((vertices, index) => {
+    const [from, to] = [vertices.at(-1), vertexLines[index + 1]?.[0]];
+    if (!from || !to) return [];
+    return {
+      type: 'gap',
+      distanceM: (from.distanceAlongM * lengthM) / drawnLengthM,
+      lengthM: measureDistanceM(from.position, to.position),
+    };
+  });
 }
 
 /** Returns waypoints, gaps and stretches without water data in walking order. */
